@@ -1,0 +1,9 @@
+module.exports = {
+  // NativeWind's preset brings the worklets plugin with it.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    ['module-resolver', { alias: { '@': './src' } }],
+    // zod uses `export * as`, which React Native's preset leaves alone.
+    '@babel/plugin-transform-export-namespace-from',
+  ],
+};

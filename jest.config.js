@@ -1,0 +1,13 @@
+module.exports = {
+  testMatch: ['<rootDir>/{src,dev,test,modules,scripts}/**/*.test.{ts,tsx}'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { configFile: false, presets: ['module:@react-native/babel-preset'] },
+    ],
+  },
+  // These two ship as ES modules only.
+  transformIgnorePatterns: ['/node_modules/(?!uuid/|@noble/)'],
+  testTimeout: 120_000,
+};
