@@ -1,0 +1,11 @@
+export type * from './billing.interface';
+export type * from './camera.interface';
+export type * from './device.interface';
+export type * from './files.interface';
+export type * from './graphics.interface';
+export type * from './permission.interface';
+export type * from './routes.interface';
+export type * from './sensors.interface';
+export type * from './services.interface';
+export type * from './speech.interface';
+export type * from './transfer.interface';
