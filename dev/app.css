@@ -1,0 +1,43 @@
+@import './fonts.css';
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#app {
+  display: flex;
+  flex-direction: column;
+  -webkit-font-smoothing: antialiased;
+}
+
+/* A phone's scroll bars take no room. */
+* {
+  scrollbar-width: none;
+}
+
+.withheld {
+  max-width: 440px;
+  margin: auto;
+  padding: 24px;
+  font: 16px/1.5 Inter-Regular;
+}
+
+.withheld h1 {
+  font: 22px/1.3 Inter-Bold;
+}
+
+.system-notice {
+  position: fixed;
+  inset: 12px 12px auto;
+  z-index: 100000;
+  padding: 12px 16px;
+  border-radius: 14px;
+  background: #2b2f36f2;
+  color: #fff;
+  font: 14px/1.4 Inter-Medium;
+  pointer-events: none;
+}

@@ -1,0 +1,28 @@
+import { createRoot } from 'react-dom/client';
+import { messageOf } from '@/helpers/errors.helper';
+import './app.css';
+import { loadFonts, prepareFiles } from './prepare-browser';
+
+const root = createRoot(
+  document.body.appendChild(Object.assign(document.createElement('div'), { id: 'app' }))
+);
+
+const start = async () => {
+  // Imported only now, because the stand-ins reach for storage as they load.
+  const [{ App }, { services }] = await Promise.all([
+    import('../App'),
+    import('./services'),
+    loadFonts(),
+  ]);
+  root.render(<App services={services} />);
+};
+
+const explain = (error: unknown) =>
+  root.render(
+    <main className="withheld" role="alert">
+      <h1>Asfound has nowhere to keep its records</h1>
+      <p>{messageOf(error)}</p>
+    </main>
+  );
+
+void prepareFiles().then(start, explain);

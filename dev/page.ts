@@ -1,0 +1,2 @@
+import './controls';
+import './main';

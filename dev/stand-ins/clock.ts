@@ -1,0 +1,2 @@
+// The phone's clock needs nothing native.
+export { clock } from '@/lib/clock/clock.module';
