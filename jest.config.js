@@ -9,5 +9,6 @@ module.exports = {
   },
   // These two ship as ES modules only.
   transformIgnorePatterns: ['/node_modules/(?!uuid/|@noble/)'],
+  globalSetup: '<rootDir>/test/support/temp-folder.ts',
   testTimeout: 120_000,
 };

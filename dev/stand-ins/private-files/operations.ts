@@ -42,7 +42,10 @@ const write = async (path: string, data: Blob | Uint8Array, mode: 'replace' | 'a
 
 const list = async (folder: string): Promise<FileEntry[]> => {
   const handles = [];
-  for await (const handle of (await folderAt(folder)).values()) handles.push(handle);
+  for await (const handle of (await folderAt(folder)).values()) {
+    // On a phone the cache lies elsewhere.
+    if (folder !== '' || handle.name !== 'cache') handles.push(handle);
+  }
   return Promise.all(
     handles.map(async handle => ({
       name: handle.name,
@@ -79,9 +82,7 @@ const operations = {
   remove: async (path: string): Promise<void> => {
     if (alwaysExists(path)) {
       const folder = await folderAt(path);
-      for (const { name } of await list(path)) {
-        if (path || name !== 'cache') await folder.removeEntry(name, { recursive: true });
-      }
+      for (const { name } of await list(path)) await folder.removeEntry(name, { recursive: true });
       return;
     }
     const [parent, name] = split(path);

@@ -1,0 +1,1 @@
+export { createArchive } from '../../dev/stand-ins/zip-over-files';
