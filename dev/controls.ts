@@ -52,7 +52,7 @@ declare global {
 export const DEFAULT_FIX = { lat: 35.22709, lon: -80.84313, accuracyM: 4 };
 export const DEFAULT_HEADING = 90;
 
-const DEFAULTS: Controls = {
+export const DEFAULTS: Controls = {
   heading: DEFAULT_HEADING,
   fix: DEFAULT_FIX,
   camera: 'granted',
@@ -69,14 +69,20 @@ const DEFAULTS: Controls = {
 };
 
 const KEY = 'stand-ins';
-const savedIn = (storage: Storage) =>
-  someOf.safeParse(JSON.parse(storage.getItem(KEY) ?? '{}')).data;
+const savedIn = (storage: 'sessionStorage' | 'localStorage') => {
+  try {
+    return someOf.parse(JSON.parse(window[storage].getItem(KEY) ?? '{}'));
+  } catch {
+    // Unreadable choices give way to the defaults, and main.tsx explains blocked storage.
+    return {};
+  }
+};
 
 /** The state of the world around the app. Stand-ins read it; the panel and the journeys set it. */
 export const controls = createMirroredStore<Controls>('controls', () => ({
   ...DEFAULTS,
-  ...savedIn(sessionStorage),
-  ...savedIn(localStorage),
+  ...savedIn('sessionStorage'),
+  ...savedIn('localStorage'),
 }));
 
 controls.subscribe(({ plan, ...rest }) => {

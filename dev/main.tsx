@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { messageOf } from '@/helpers/errors.helper';
 import './app.css';
+import './controls';
 import { loadFonts, prepareFiles } from './prepare-browser';
 
 const root = createRoot(

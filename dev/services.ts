@@ -34,3 +34,12 @@ export const services: Services = {
   speech,
   system,
 };
+
+declare global {
+  interface Window {
+    /** For the console and the journeys, to look at or spoil what the app has stored. */
+    services: Services;
+  }
+}
+
+window.services = services;

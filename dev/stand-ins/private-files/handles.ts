@@ -1,5 +1,5 @@
 /** The app's folder in the browser's private file system. `public/file-server.js` names it too. */
-const APP_FOLDER = 'app';
+export const APP_FOLDER = 'app';
 
 const folders = new Map<string, FileSystemDirectoryHandle>();
 
