@@ -6,7 +6,7 @@ export { expect };
 export const test = base.extend<{ problems: string[] }>({
   /** Whatever is left in this list fails the test. One that provokes an error takes it out. */
   problems: [
-    async ({ context, baseURL = '' }, use) => {
+    async ({ context, baseURL }, use) => {
       const problems: string[] = [];
       context.on('console', message => {
         const type = message.type();
@@ -17,7 +17,7 @@ export const test = base.extend<{ problems: string[] }>({
       );
       context.on('request', request => {
         const { origin, protocol, href } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== new URL(baseURL).origin) {
+        if (protocol.startsWith('http') && origin !== new URL(String(baseURL)).origin) {
           problems.push(`outside request: ${href}`);
         }
       });
