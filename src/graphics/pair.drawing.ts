@@ -3,7 +3,7 @@ import palette from '@/constants/palette.json';
 import { boxOf, fitInside, type Box } from '@/helpers/box.helper';
 import { asJpeg, decode, paintOf, startSheet, type Drawing, type Easel } from './easel';
 import { setText } from './lettering';
-import { drawScaled } from './scaling';
+import { cropped, drawScaled } from './scaling';
 
 const WIDTH = 1440;
 const HEIGHTS = { '1:1': 1440, '4:5': 1800 };
@@ -62,8 +62,8 @@ const drawWatermark = (easel: Easel, canvas: SkCanvas, frame: Box, watermark: st
   canvas.save();
   canvas.translate(frame.x + frame.width / 2, frame.y + frame.height / 2);
   canvas.rotate(-24, 0, 0);
-  layer(palette.fixed.header, 0.4, 4);
-  layer(palette.fixed.white, 0.75, 0);
+  layer(palette.fixed.header, 0.55, 5);
+  layer(palette.fixed.white, 0.85, 0);
   canvas.restore();
 };
 
@@ -88,10 +88,11 @@ export const pair: Drawing<'pair'> = (easel, input, sources) => {
     const x = GUTTER + (side ? index * (width + GUTTER) : 0);
     const y = GUTTER + (side ? 0 : index * (height + GUTTER));
     const frame = { x, y, width, height };
+    const picture = cropped(easel, decode(easel, sources[index]), half.picture);
     const crop = fitInside(frame, boxOf(half.picture));
     canvas.save();
     canvas.clipRRect({ rect: frame, rx: CORNER, ry: CORNER }, INTERSECT, true);
-    drawScaled(easel, canvas, decode(easel, sources[index]), crop, frame);
+    drawScaled(easel, canvas, picture, crop, frame);
     if (input.watermark) drawWatermark(easel, canvas, frame, input.watermark);
     canvas.restore();
     drawLabel(easel, canvas, frame, half.label);

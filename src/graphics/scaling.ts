@@ -4,9 +4,10 @@ import { boxOf } from '@/helpers/box.helper';
 import type { Size } from '@/interfaces';
 import { startSheet, type Easel } from './easel';
 
-// Values of Skia's FilterMode and MipmapMode.
+// Values of Skia's TileMode, FilterMode and MipmapMode.
+const CLAMP = 0;
 const LINEAR = 1;
-const NO_MIPMAPS = 0;
+const NEAREST_MIPMAP = 1;
 
 export const sizeOf = (image: SkImage): Size => {
   'worklet';
@@ -24,8 +25,9 @@ export const withinEdge = (size: Size, longEdge: number): Size => {
 };
 
 /**
- * Draws the part `from` of an image into `to`. A linear filter reads four pixels, so a step of
- * more than a half would skip some, and lap siding would shimmer.
+ * Draws the part `from` of an image into `to`. A linear filter reads four pixels, so a step of more
+ * than a half skips some and lap siding shimmers. Mipmaps halve the picture as often as it takes,
+ * far faster than drawing each half would. Only a shader uses them: drawImageRect ignores them.
  */
 export const drawScaled = (
   easel: Easel,
@@ -35,24 +37,36 @@ export const drawScaled = (
   to: SkRect
 ) => {
   'worklet';
-  let source = image;
-  let part = from;
-  while (part.width > to.width * 2 || part.height > to.height * 2) {
-    const half = boxOf({ width: Math.ceil(part.width / 2), height: Math.ceil(part.height / 2) });
-    const sheet = startSheet(easel, half);
-    sheet.canvas.drawImageRectOptions(source, part, half, LINEAR, NO_MIPMAPS);
-    source = sheet.finish();
-    part = half;
+  canvas.save();
+  canvas.translate(to.x, to.y);
+  canvas.scale(to.width / from.width, to.height / from.height);
+  canvas.translate(-from.x, -from.y);
+  const paint = easel.keep(easel.skia.Paint());
+  paint.setAntiAlias(false);
+  if (from.width === to.width && from.height === to.height) {
+    // A plain copy, which is several times as fast.
+    canvas.drawImageRect(image, from, from, paint);
+  } else {
+    paint.setShader(easel.keep(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, NEAREST_MIPMAP)));
+    canvas.drawRect(from, paint);
   }
-  canvas.drawImageRectOptions(source, part, to, LINEAR, NO_MIPMAPS);
+  canvas.restore();
 };
 
-/** The top left `part` of an image, on white, within `longEdge`. */
-export const reduced = (easel: Easel, image: SkImage, part: Size, longEdge: number): SkImage => {
+/** The top left corner as an image of its own, so that scaling cannot smear the band into it. */
+export const cropped = (easel: Easel, image: SkImage, size: Size): SkImage => {
   'worklet';
-  const size = withinEdge(part, longEdge);
+  const sheet = startSheet(easel, size);
+  sheet.canvas.drawImage(image, 0, 0);
+  return sheet.finish();
+};
+
+/** On white, within `longEdge`. */
+export const reduced = (easel: Easel, image: SkImage, longEdge: number): SkImage => {
+  'worklet';
+  const size = withinEdge(sizeOf(image), longEdge);
   const sheet = startSheet(easel, size);
   sheet.canvas.clear(easel.skia.Color(palette.fixed.white));
-  drawScaled(easel, sheet.canvas, image, boxOf(part), boxOf(size));
+  drawScaled(easel, sheet.canvas, image, boxOf(sizeOf(image)), boxOf(size));
   return sheet.finish();
 };
