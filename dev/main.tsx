@@ -14,6 +14,8 @@ const start = async () => {
     import('../App'),
     import('./services'),
     loadFonts(),
+    // With this loaded too, the app needs no network from its first frame on.
+    import('./stand-ins/graphics').then(({ graphicsReady }) => graphicsReady),
   ]);
   root.render(<App services={services} />);
 };

@@ -62,7 +62,7 @@ export const sharedFiles = async (page: Page, atLeast = 0) => {
  */
 export const goOffline = async (page: Page) => {
   const app = new URL(page.url()).origin;
-  const installed = /^\/$|^\/@|\.(html|m?js|tsx?|json|css|wasm|ttf|svg|png)$/;
+  const installed = /^\/$|^\/@|\.(html|m?js|tsx?|json|css|wasm|ttf|woff|svg|png)$/;
   await page.context().route(
     ({ origin, pathname }) => origin === app && installed.test(pathname),
     async route => route.fulfill({ response: await route.fetch() })
