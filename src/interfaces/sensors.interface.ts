@@ -19,7 +19,8 @@ export interface LocationService extends NeedsPermission {
 export interface CompassService {
   /**
    * Where the lens points, 0 to under 360 degrees from magnetic north, at least once a second
-   * while the sensor works. One watch at a time. Silent without a magnetometer.
+   * while the sensor works. One watch at a time. Silent without a calibrated magnetometer, and
+   * while the lens points straight up or down.
    */
   watch(onHeading: (degrees: number) => void): Unsubscribe;
 }
