@@ -1,10 +1,16 @@
 import type { NeedsPermission, Unsubscribe } from '@/interfaces';
 import { controls } from '../controls';
 
-/** There is no prompt: the control is the user's answer. */
+/** There is no prompt: asking while the control is undetermined grants it. */
 export const permissionOf = (control: 'camera' | 'location'): NeedsPermission => {
-  const permission = async () => controls.getState()[control];
-  return { permission, requestPermission: permission };
+  const read = () => controls.getState()[control];
+  return {
+    permission: async () => read(),
+    requestPermission: async () => {
+      if (read() === 'undetermined') controls.setState({ [control]: 'granted' });
+      return read();
+    },
+  };
 };
 
 /** Reports at once, whenever a control changes, and every second. */

@@ -3,7 +3,7 @@ import { controls } from '../controls';
 
 const WORD_MS = 220;
 
-const isAllowed = () => controls.getState().speech === 'granted';
+const isAllowed = () => controls.getState().speech !== 'denied';
 
 export const speech: SpeechService = {
   isAvailable: async () => isAllowed(),

@@ -41,8 +41,10 @@ const MAKER_TRAILER = Buffer.from('\0\0\x01\x0aImage_UTC_Data1815588000000SEFH\x
 /** Repeatable grain around mid gray, `spread` levels wide. */
 const grain = (width: number, height: number, spread: number, onto?: Buffer) => {
   const pixels = onto ?? Buffer.alloc(width * height * 3, GRAY);
+  // Inside Jest, looking up a global 36 million times takes seconds.
+  const { imul } = Math;
   for (let at = 0, seed = spread; at < pixels.length; at++) {
-    seed = (Math.imul(seed, 1664525) + 1013904223) | 0;
+    seed = (imul(seed, 1664525) + 1013904223) | 0;
     pixels[at] = (pixels[at] ?? GRAY) + (((seed >> 16) * spread) >> 16);
   }
   return sharp(pixels, { raw: { width, height, channels: 3 } });
