@@ -38,3 +38,10 @@ export type Routes = Record<TabName, undefined> & {
 };
 
 export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** A page and its parameters. */
+export type Destination = {
+  [Name in keyof Routes]: undefined extends Routes[Name]
+    ? { name: Name; params?: Routes[Name] }
+    : { name: Name; params: Routes[Name] };
+}[keyof Routes];

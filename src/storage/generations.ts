@@ -1,0 +1,62 @@
+import type { z } from 'zod';
+import { Refusal } from '@/helpers/errors.helper';
+import type { FileService } from '@/interfaces';
+import { decodeDocument, NewerFormat } from './format';
+
+export interface DocumentSpec<Data> {
+  folder: string;
+  /** Its files are `<name>.<n>.json`. */
+  name: string;
+  /** For messages: "this job". */
+  title: string;
+  schema: z.ZodType<Data>;
+}
+
+export interface Latest<Data> {
+  /** Null when the document was never written. */
+  data: Data | null;
+  awaitsCopy: boolean;
+  highest: number;
+  /** Generations above the one that loaded, which did not. */
+  unreadable: number[];
+  /** The generation that loaded, and those before it, newest first. */
+  kept: number[];
+}
+
+export const generationPath = (spec: DocumentSpec<unknown>, n: number, ending = 'json') =>
+  `${spec.folder}/${spec.name}.${n}.${ending}`;
+
+/** Reads the highest generation that parses and validates. Writes nothing. */
+export const readLatest = async <Data>(
+  files: FileService,
+  spec: DocumentSpec<Data>
+): Promise<Latest<Data>> => {
+  const pattern = new RegExp(`^${spec.name}\\.(\\d+)\\.(json|unreadable)$`);
+  const found = (await files.list(spec.folder))
+    .flatMap(({ name }) => {
+      const match = pattern.exec(name);
+      return match ? [{ n: Number(match[1]), setAside: match[2] !== 'json' }] : [];
+    })
+    .sort((a, b) => b.n - a.n);
+  const highest = found[0]?.n ?? 0;
+  const generations = found.filter(file => !file.setAside).map(file => file.n);
+
+  for (const [skipped, n] of generations.entries()) {
+    try {
+      const text = await files.readText(generationPath(spec, n));
+      return {
+        ...decodeDocument(spec.name, spec.schema, text),
+        highest,
+        unreadable: generations.slice(0, skipped),
+        kept: generations.slice(skipped),
+      };
+    } catch (error) {
+      // Falling back past a newer format would bury the newer data under the next save.
+      if (error instanceof NewerFormat) throw error;
+    }
+  }
+  if (found.length > 0) {
+    throw new Refusal(`The saved data of ${spec.title} can’t be read. Its files have been kept.`);
+  }
+  return { data: null, awaitsCopy: false, highest, unreadable: [], kept: [] };
+};

@@ -1,0 +1,14 @@
+export type { StoredDocument } from './document';
+export { explainFailure } from './failure';
+export { FORMAT_VERSION, NewerFormat } from './format';
+export { readLatest, type DocumentSpec } from './generations';
+export * from './schemas/chemical.schema';
+export * from './schemas/common.schema';
+export * from './schemas/entitlement.schema';
+export * from './schemas/job.schema';
+export * from './schemas/photo.schema';
+export * from './schemas/profile.schema';
+export * from './schemas/record.schema';
+export * from './schemas/waiver.schema';
+export { openWorkspace, perWorkspace, type Notice, type Workspace } from './workspace';
+export { workspaceDocument } from './workspace-document';
