@@ -1,4 +1,4 @@
-import { codeOf, messageOf, Refusal } from '@/helpers/errors.helper';
+import { messageOf, Refusal } from '@/helpers/errors.helper';
 import type { Services } from '@/interfaces';
 
 const NEARLY_FULL = 20e6;
@@ -7,7 +7,7 @@ const NEARLY_FULL = 20e6;
 export const explainFailure = async (services: Services, error: unknown): Promise<string> => {
   if (error instanceof Refusal) return error.message;
   const free = await services.disk.freeBytes();
-  return codeOf(error) === 'ENOSPC' || (free !== null && free < NEARLY_FULL)
+  return /no space left/i.test(messageOf(error)) || (free !== null && free < NEARLY_FULL)
     ? 'This phone’s storage is full. Free some space and try again.'
     : messageOf(error);
 };

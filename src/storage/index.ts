@@ -1,3 +1,4 @@
+export { checkFile, type FileStatus } from './check-file';
 export type { StoredDocument } from './document';
 export { explainFailure } from './failure';
 export { FORMAT_VERSION, NewerFormat } from './format';

@@ -1,0 +1,23 @@
+// Records
+export { jobFile, jobSpec, listJobIds, listMonths } from './api/job-paths.api';
+export { finishDeletions, readJob, updateJob } from './api/jobs.api';
+export { listJobs } from './api/summaries.api';
+export { refuseIfLocked } from './helpers/job-rules.helper';
+export {
+  afterPhotoOf,
+  beforePhotos,
+  firstMissingStop,
+  noticePhotoOf,
+  numberedPins,
+  photosOfStop,
+} from './helpers/job.helper';
+export { isReadable, type JobSummary } from './helpers/summary.helper';
+
+// Jobs and stops
+export { createJob } from './actions/create-job.action';
+
+// Photos
+export { bandText, subjectOf } from './helpers/band.helper';
+
+// Pins
+export type { NumberedPin } from './helpers/job.helper';

@@ -1,0 +1,32 @@
+import { Refusal } from '@/helpers/errors.helper';
+import {
+  perWorkspace,
+  profileSchema,
+  workspaceDocument,
+  type DocumentSpec,
+  type Profile,
+  type Workspace,
+} from '@/storage';
+
+export const PROFILE_KEY = ['profile'];
+
+export const profileSpec = (dataFolder: string): DocumentSpec<Profile> => ({
+  folder: `${dataFolder}/profile`,
+  name: 'profile',
+  title: 'your business profile',
+  schema: profileSchema,
+});
+
+/** Where a file that the profile names is, for the file service. */
+export const profileFile = (workspace: Workspace, path: string): string =>
+  `${profileSpec(workspace.dataFolder).folder}/${path}`;
+
+export const profileDocument = perWorkspace(workspace =>
+  workspaceDocument(workspace, PROFILE_KEY, profileSpec(workspace.dataFolder))
+);
+
+export const readProfile = async (workspace: Workspace): Promise<Profile> => {
+  const profile = await profileDocument(workspace).read();
+  if (!profile) throw new Refusal('Set up your business profile first.');
+  return profile;
+};

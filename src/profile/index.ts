@@ -1,0 +1,2 @@
+export { profileFile, profileSpec, readProfile } from './api/profile.api';
+export { changeSettings, loadSettings, settingsOf } from './store/settings.store';

@@ -1,0 +1,11 @@
+import type { Services } from '@/interfaces';
+import { finishDeletions } from '@/jobs';
+import { loadSettings } from '@/profile';
+import { openWorkspace, type Workspace } from '@/storage';
+
+/** Opens the data, finishes what a crash interrupted, and starts the background work. */
+export const launch = async (services: Services, tell: Workspace['tell']): Promise<Workspace> => {
+  const workspace = await openWorkspace(services, tell);
+  await Promise.all([loadSettings(workspace), finishDeletions(workspace)]);
+  return workspace;
+};

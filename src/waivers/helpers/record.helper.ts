@@ -1,0 +1,42 @@
+import { STOP_NAMES } from '@/constants/trade';
+import { sha256OfText } from '@/helpers/hash.helper';
+import { inkText } from '@/helpers/ink.helper';
+import type { Ink } from '@/interfaces';
+import { noticePhotoOf, numberedPins, photosOfStop } from '@/jobs';
+import { recordSchema, type ConditionRecord, type Job, type Profile, type Waiver } from '@/storage';
+
+export const inkHash = (ink: Ink): string => sha256OfText(inkText(ink));
+
+const signedWaiver = (waiver: Waiver) => ({
+  ...waiver,
+  signatureSha256: waiver.signature && inkHash(waiver.signature),
+  clauses: waiver.clauses.map(clause => {
+    const initials = waiver.initials.find(({ clauseKey }) => clauseKey === clause.key);
+    return { ...clause, initials: initials && { ...initials, inkSha256: inkHash(initials.ink) } };
+  }),
+});
+
+/** The facts of a job as it stands. The schema picks the fields and fixes their order. */
+export const buildRecord = (job: Job, business: Profile): ConditionRecord => {
+  const pins = numberedPins(job);
+  return recordSchema.parse({
+    ...job,
+    format: 1,
+    jobId: job.id,
+    business: { ...business, signatureSha256: business.signature && inkHash(business.signature) },
+    stops: job.stops.map(stop => ({
+      ...stop,
+      name: STOP_NAMES[stop.kind],
+      photos: photosOfStop(job, stop.id).map(photo => ({
+        ...photo,
+        pins: pins.filter(pin => pin.photoId === photo.id),
+      })),
+    })),
+    waiver: job.waiver?.signedAt ? signedWaiver(job.waiver) : null,
+    absence: job.absence && {
+      ...job.absence,
+      noticePhoto: { ...noticePhotoOf(job), pins: [] },
+      unsignedClauses: job.waiver?.clauses ?? [],
+    },
+  });
+};

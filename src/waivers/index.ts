@@ -1,0 +1,1 @@
+export { buildRecord } from './helpers/record.helper';
