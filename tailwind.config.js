@@ -5,6 +5,10 @@ const themed = Object.keys(palette.light).map(name => [
   `rgb(var(--${name}) / <alpha-value>)`,
 ]);
 
+// Spacing is in pixels and type in rem, so that large text grows the words and not the layout.
+const spacing = Array.from({ length: 193 }, (_, half) => [half / 2, `${half * 2}px`]);
+const type = (size, leading) => [`${size / 16}rem`, `${leading / 16}rem`];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}'] },
@@ -14,6 +18,17 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     colors: { transparent: 'transparent', ...palette.fixed, ...Object.fromEntries(themed) },
+    spacing: { px: '1px', ...Object.fromEntries(spacing) },
+    fontSize: {
+      tiny: type(12, 16),
+      caption: type(13, 18),
+      label: type(14, 20),
+      body: type(15, 22),
+      lead: type(16, 23),
+      title: type(18, 24),
+      heading: type(21, 27),
+      display: type(26, 32),
+    },
     extend: {
       fontFamily: {
         regular: 'Inter-Regular',

@@ -1,0 +1,37 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { usePalette, type Tone } from '../theme/Theme';
+
+const VARIANTS = {
+  display: 'font-bold text-display',
+  heading: 'font-bold text-heading',
+  title: 'font-bold text-title',
+  strong: 'font-semibold text-lead',
+  lead: 'font-regular text-lead',
+  body: 'font-regular text-body',
+  control: 'font-semibold text-label',
+  label: 'font-medium text-label',
+  caption: 'font-regular text-caption',
+  tag: 'font-semibold text-tiny',
+  tiny: 'font-regular text-tiny',
+  overline: 'font-semibold text-tiny uppercase tracking-[0.8px]',
+};
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export const Text = ({
+  variant = 'body',
+  tone = 'ink',
+  className = '',
+  style,
+  ...props
+}: Props) => (
+  <NativeText
+    maxFontSizeMultiplier={1.5}
+    className={`${VARIANTS[variant]} ${className}`}
+    style={[{ color: usePalette()[tone] }, style]}
+    {...props}
+  />
+);

@@ -1,0 +1,39 @@
+import { vars } from 'nativewind';
+import { createContext, useContext, type PropsWithChildren } from 'react';
+import { useColorScheme, View } from 'react-native';
+import palette from '@/constants/palette.json';
+import type { Settings } from '@/storage';
+
+const channels = (hex: string) =>
+  [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)).join(' ');
+
+const themeOf = (colors: typeof palette.light) => ({
+  colors: { ...palette.fixed, ...colors },
+  variables: vars(
+    Object.fromEntries(Object.entries(colors).map(([name, hex]) => [`--${name}`, channels(hex)]))
+  ),
+});
+
+const THEMES = { light: themeOf(palette.light), dark: themeOf(palette.dark) };
+
+export type Tone = keyof typeof THEMES.light.colors;
+
+const PaletteContext = createContext(THEMES.light.colors);
+
+/** The theme's colors, for what takes no class: text tones, icons, drawings and charts. */
+export const usePalette = () => useContext(PaletteContext);
+
+/** The 13% tint that a chip, tile or banner has behind its own color. */
+export const useTint = (tone: Tone) => ({ backgroundColor: `${usePalette()[tone]}21` });
+
+export const Theme = ({ choice, children }: PropsWithChildren<{ choice: Settings['theme'] }>) => {
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const theme = THEMES[choice === 'system' ? system : choice];
+  return (
+    <PaletteContext value={theme.colors}>
+      <View className="flex-1" style={theme.variables}>
+        <View className="flex-1 bg-page">{children}</View>
+      </View>
+    </PaletteContext>
+  );
+};

@@ -1,0 +1,89 @@
+import { Fragment, useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
+
+// Overlays are drawn in the app's own tree, not in system modals: iOS presents one of those at a
+// time, and a toast would be hidden behind it.
+const useOverlays = create<ReadonlyMap<string, ReactNode>>(() => new Map());
+
+const setOverlay = (id: string, content: ReactNode) => {
+  const overlays = new Map(useOverlays.getState());
+  if (content) overlays.set(id, content);
+  else overlays.delete(id);
+  useOverlays.setState(overlays, true);
+};
+
+const OpenOverlays = () =>
+  [...useOverlays()].map(([id, content]) => <Fragment key={id}>{content}</Fragment>);
+
+/** Draws the open sheets and dialogs over its children, the latest on top. */
+export const OverlayHost = ({ children }: PropsWithChildren) => (
+  <View className="flex-1 overflow-hidden">
+    <View className="flex-1" aria-hidden={useOverlays(overlays => overlays.size > 0)}>
+      {children}
+    </View>
+    <OpenOverlays />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});
+
+interface Props extends PropsWithChildren {
+  label: string;
+  role: 'dialog' | 'alertdialog';
+  place: 'bottom' | 'center';
+  /** The backdrop was tapped, or Android's back button pressed. */
+  onDismiss: () => void;
+}
+
+/** The frame that sheets and dialogs share. It is open for as long as it is mounted. */
+export const Overlay = ({ label, role, place, onDismiss, children }: Props) => {
+  const id = useId();
+  const insets = useSafeAreaInsets();
+  const atBottom = place === 'bottom';
+
+  const content = (
+    <Modal
+      isVisible
+      coverScreen={false}
+      style={styles.modal}
+      animationIn={atBottom ? 'fadeInUp' : 'fadeIn'}
+      animationInTiming={150}
+      backdropTransitionInTiming={150}
+      backdropOpacity={0.55}
+      onBackButtonPress={onDismiss}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} className="flex-1 bg-black" onPress={onDismiss} />
+      }>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { justifyContent: atBottom ? 'flex-end' : 'center' }]}>
+        <View
+          role={role}
+          aria-modal
+          aria-label={label}
+          className={`shrink bg-card ${atBottom ? 'w-full rounded-t-2xl' : 'mb-6 w-[90%] max-w-[480px] rounded-2xl'}`}
+          style={{
+            marginTop: insets.top + 24,
+            paddingBottom: Math.max(atBottom ? insets.bottom : 0, 16),
+          }}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    Toast.hide();
+    return () => setOverlay(id, null);
+  }, [id]);
+  useLayoutEffect(() => setOverlay(id, content));
+  return null;
+};

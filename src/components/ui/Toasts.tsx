@@ -1,0 +1,66 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Button } from '../common/Button';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+
+const KINDS = {
+  success: { icon: 'check-circle', tone: 'lime', shownMs: 3000 },
+  warning: { icon: 'alert', tone: 'gold', shownMs: 6000 },
+  error: { icon: 'alert-circle', tone: 'gold', shownMs: 8000 },
+} as const;
+
+const UNDO_MS = 8000;
+/** Clear of the main button and the tab bar. */
+const ABOVE_FOOTER = 100;
+
+interface Content {
+  kind: keyof typeof KINDS;
+  message: string;
+  action?: { title: string; onPress: () => void };
+}
+
+export const toast = (kind: Content['kind'], message: string, action?: Content['action']): void => {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'app',
+    visibilityTime: action ? UNDO_MS : KINDS[kind].shownMs,
+    props: { kind, message, action },
+  });
+};
+
+const ToastCard = ({ kind, message, action }: Content) => (
+  <View
+    role={kind === 'success' ? 'status' : 'alert'}
+    className="min-h-14 w-[92%] max-w-[480px] flex-row items-center gap-3 rounded-xl border border-white/25 bg-header px-3 py-2">
+    <Icon name={KINDS[kind].icon} tone={KINDS[kind].tone} />
+    <Text variant="label" tone="white" className="flex-1">
+      {message}
+    </Text>
+    {action && (
+      <Button
+        title={action.title}
+        variant="glass"
+        size="sm"
+        onPress={() => {
+          Toast.hide();
+          action.onPress();
+        }}
+      />
+    )}
+  </View>
+);
+
+const config: ToastConfig = {
+  app: ({ isVisible, props }: ToastConfigParams<Content>) => isVisible && <ToastCard {...props} />,
+};
+
+export const ToastHost = () => (
+  <Toast
+    type="app"
+    config={config}
+    position="bottom"
+    bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
+  />
+);
