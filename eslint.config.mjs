@@ -82,7 +82,7 @@ export default defineConfig(
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
     rules: { eqeqeq: 'error' },
   },
-  { files: ['**/*.{ts,tsx,mts}'], extends: [tseslint.configs.recommended] },
+  { files: ['**/*.{ts,tsx,mts}', 'index.js'], extends: [tseslint.configs.recommended] },
   { files: [...TESTS, 'test/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],

@@ -1,0 +1,3 @@
+export { useJob } from './hooks/useJob';
+export { useJobList } from './hooks/useJobList';
+export { withJob, type JobPageProps } from './components/withJob';

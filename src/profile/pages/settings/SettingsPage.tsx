@@ -1,0 +1,3 @@
+import { TabPage } from '@/components';
+
+export const SettingsPage = () => <TabPage title="Settings" icon="clipboard-text-outline" />;

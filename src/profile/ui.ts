@@ -1,0 +1,2 @@
+export { useProfile } from './hooks/useProfile';
+export { useSettings } from './hooks/useSettings';
