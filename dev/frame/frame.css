@@ -81,8 +81,7 @@
   translate: -50% -50%;
   display: flex;
   flex-direction: column;
-  overflow: hidden;
-  background: var(--header);
+  background: var(--black);
   box-shadow:
     0 0 0 10px var(--black),
     0 0 0 12px var(--edge),
@@ -94,9 +93,26 @@
   width: 100%;
   min-height: 0;
   border: 0;
+  border-bottom-left-radius: inherit;
+  border-bottom-right-radius: inherit;
+}
+
+/* This and the status bar's shadow cover the pale seam around a scaled iframe. */
+.device::after {
+  content: '';
+  position: absolute;
+  inset: -2px;
+  border: 3px solid var(--black);
+  border-radius: inherit;
+  pointer-events: none;
 }
 
 .status-bar {
+  position: relative;
+  border-top-left-radius: inherit;
+  border-top-right-radius: inherit;
+  background: var(--header);
+  box-shadow: 0 2px var(--header);
   display: flex;
   align-items: center;
   gap: 4px;

@@ -48,7 +48,7 @@
 }
 
 /* Beside a narrow device there is room to show every control without scrolling. */
-@media (min-width: 1400px) {
+@media (min-width: 1700px) {
   .workbench:not(:has(.tabletLandscape)) .panel {
     width: 852px;
   }

@@ -1,5 +1,8 @@
-import { Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/index-native.js';
+import { configure, Reader, ZipReader, ZipWriter } from '@zip.js/zip.js/index-native.js';
 import type { ArchiveEntry, ArchiveService, FileService, TransferOptions } from '@/interfaces';
+
+// Every chunk costs two calls to the file service, so they are large.
+configure({ useWebWorkers: false, chunkSize: 1024 * 1024 });
 
 class FileSource extends Reader<string> {
   constructor(
@@ -23,7 +26,6 @@ const sizeOf = (entries: { size: number }[]) => entries.reduce((sum, { size }) =
 /** The options for one entry, which starts `done` bytes into the whole transfer. */
 const tracking = ({ onProgress, signal }: TransferOptions, done: number, total: number) => ({
   signal,
-  useWebWorkers: false,
   onprogress: (bytes: number) => onProgress?.(Math.min(1, (done + bytes) / (total || 1))),
 });
 

@@ -17,6 +17,8 @@ export const connectToWorker = () => {
     waiting.delete(data.id);
   };
 
+  worker.onerror = () => reportError(new Error('The file worker could not start.'));
+
   return (request: Request) =>
     new Promise((resolve, reject) => {
       const id = ++lastId;

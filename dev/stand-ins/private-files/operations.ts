@@ -25,13 +25,21 @@ const refuseExisting = async (path: string) => {
   if (await exists(path)) throw new Error(`${path} exists already.`);
 };
 
+const CHUNK_BYTES = 8 * 1024 * 1024;
+
+async function* chunksOf(blob: Blob) {
+  for (let at = 0; at < blob.size; at += CHUNK_BYTES) {
+    yield new Uint8Array(await blob.slice(at, at + CHUNK_BYTES).arrayBuffer());
+  }
+}
+
 /** A sync access handle writes in place, where a writable stream would first copy the file. */
 const write = async (path: string, data: Blob | Uint8Array, mode: 'replace' | 'append') => {
   const access = await (await fileAt(path, true)).createSyncAccessHandle();
   try {
     if (mode === 'replace') access.truncate(0);
     let at = access.getSize();
-    for await (const chunk of data instanceof Blob ? data.stream() : [data]) {
+    for await (const chunk of data instanceof Blob ? chunksOf(data) : [data]) {
       if (access.write(chunk, { at }) !== chunk.length) throw new Error('The disk is full.');
       at += chunk.length;
     }
