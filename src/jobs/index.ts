@@ -15,6 +15,7 @@ export { isReadable, type JobSummary } from './helpers/summary.helper';
 
 // Jobs and stops
 export { createJob } from './actions/create-job.action';
+export { markNoAccess } from './actions/no-access.action';
 
 // Photos
 export { bandText, subjectOf } from './helpers/band.helper';
