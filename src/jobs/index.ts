@@ -21,4 +21,9 @@ export { markNoAccess } from './actions/no-access.action';
 export { bandText, subjectOf } from './helpers/band.helper';
 
 // Pins
+export { addDamageType } from './actions/add-damage-type.action';
+export { deletePin, restorePin } from './actions/delete-pin.action';
+export { editPin } from './actions/edit-pin.action';
+export { placePin } from './actions/place-pin.action';
+export { damageTypesSpec, readDamageTypes } from './api/damage-types.api';
 export type { NumberedPin } from './helpers/job.helper';

@@ -14,7 +14,9 @@ export const deleteDamageType = async (
     const type = typeIn(types, typeId);
     if (type.builtIn) throw new Refusal('A built-in type can’t be deleted. Hide it instead.');
     if (using > 0) {
-      throw new Refusal(`“${type.label}” can’t be deleted: pins in ${countOf(using, 'job')} use it.`);
+      throw new Refusal(
+        `“${type.label}” can’t be deleted: pins in ${countOf(using, 'job')} use it.`
+      );
     }
     return types.filter(other => other !== type);
   });
