@@ -1,4 +1,5 @@
 import type { SkData, SkImage } from '@shopify/react-native-skia';
+import { boxOf } from '@/helpers/box.helper';
 import type { DrawingName, Drawings, Size } from '@/interfaces';
 import type { Studio } from './studio';
 
@@ -39,13 +40,16 @@ export const decode = (easel: Easel, file: SkData | undefined): SkImage => {
   return easel.keep(image);
 };
 
-/** A transparent canvas in main memory. `finish` gives what was drawn. */
+/** A transparent canvas in main memory. `finish` gives what was drawn, or its top left `part`. */
 export const startSheet = (easel: Easel, size: Size) => {
   'worklet';
   const surface = easel.skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error('There is not enough memory to draw the picture.');
   easel.keep(surface);
-  return { canvas: surface.getCanvas(), finish: () => easel.keep(surface.makeImageSnapshot()) };
+  return {
+    canvas: surface.getCanvas(),
+    finish: (part?: Size) => easel.keep(surface.makeImageSnapshot(boxOf(part ?? size))),
+  };
 };
 
 export const paintOf = (easel: Easel, color: string, opacity = 1) => {

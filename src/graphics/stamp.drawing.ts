@@ -2,7 +2,7 @@ import palette from '@/constants/palette.json';
 import { boxOf } from '@/helpers/box.helper';
 import { asJpeg, decode, startSheet, type Drawing } from './easel';
 import { setText } from './lettering';
-import { cropped, drawScaled, reduced, sizeOf, withinEdge } from './scaling';
+import { drawScaled, reduced, sizeOf, withinEdge } from './scaling';
 
 const LONG_EDGE = 1600;
 const QUALITY = 80;
@@ -42,7 +42,7 @@ export const stamp: Drawing<'stamp'> = (easel, input, sources) => {
   drawScaled(easel, sheet.canvas, original, boxOf(sizeOf(original)), boxOf(picture));
   text.paint(sheet.canvas, margin.x, height + margin.y);
   const handover = sheet.finish();
-  const thumbnail = reduced(easel, cropped(easel, handover, picture), input.thumbnailEdge);
+  const thumbnail = reduced(easel, sheet.finish(picture), input.thumbnailEdge);
 
   return {
     outputs: [asJpeg(handover, QUALITY), asJpeg(thumbnail, QUALITY)],
