@@ -1,3 +1,4 @@
+import { followPlan } from '@/billing';
 import type { Services } from '@/interfaces';
 import { finishDeletions } from '@/jobs';
 import { loadSettings } from '@/profile';
@@ -7,5 +8,6 @@ import { openWorkspace, type Workspace } from '@/storage';
 export const launch = async (services: Services, tell: Workspace['tell']): Promise<Workspace> => {
   const workspace = await openWorkspace(services, tell);
   await Promise.all([loadSettings(workspace), finishDeletions(workspace)]);
+  followPlan(workspace);
   return workspace;
 };

@@ -14,6 +14,8 @@ export interface StoredDocument<Data> {
   read(): Promise<Data | null>;
   /** Changes run one at a time. Giving back the same object writes nothing. */
   update(change: (current: Data | null) => Data | Promise<Data>): Promise<Data>;
+  /** Lets a document that cannot be read be written afresh. Its files are kept. */
+  setAside(): Promise<null>;
   /** Runs `remove` between writes; from then on the document reads as never written. */
   erase(remove: () => Promise<void>): Promise<void>;
 }
@@ -73,6 +75,11 @@ export const openDocument = <Data>(
         await tidy(state);
         options.onSaved?.(data);
         return data;
+      }),
+    setAside: () =>
+      enqueue(async () => {
+        loaded ??= await listGenerations(files, options);
+        return null;
       }),
     erase: remove =>
       enqueue(async () => {

@@ -26,8 +26,8 @@ export interface Latest<Data> {
 export const generationPath = (spec: DocumentSpec<unknown>, n: number, ending = 'json') =>
   `${spec.folder}/${spec.name}.${n}.${ending}`;
 
-/** Reads the highest generation that parses and validates. Writes nothing. */
-export const readLatest = async <Data>(
+/** A document's state with nothing loaded: every generation, newest first, counts as unreadable. */
+export const listGenerations = async <Data>(
   files: FileService,
   spec: DocumentSpec<Data>
 ): Promise<Latest<Data>> => {
@@ -38,8 +38,17 @@ export const readLatest = async <Data>(
       return match ? [{ n: Number(match[1]), setAside: match[2] !== 'json' }] : [];
     })
     .sort((a, b) => b.n - a.n);
-  const highest = found[0]?.n ?? 0;
-  const generations = found.filter(file => !file.setAside).map(file => file.n);
+  const unreadable = found.filter(file => !file.setAside).map(file => file.n);
+  return { data: null, awaitsCopy: false, highest: found[0]?.n ?? 0, unreadable, kept: [] };
+};
+
+/** Reads the highest generation that parses and validates. Writes nothing. */
+export const readLatest = async <Data>(
+  files: FileService,
+  spec: DocumentSpec<Data>
+): Promise<Latest<Data>> => {
+  const nothing = await listGenerations(files, spec);
+  const { highest, unreadable: generations } = nothing;
 
   for (const [skipped, n] of generations.entries()) {
     try {
@@ -55,8 +64,8 @@ export const readLatest = async <Data>(
       if (error instanceof NewerFormat) throw error;
     }
   }
-  if (found.length > 0) {
+  if (highest > 0) {
     throw new Refusal(`The saved data of ${spec.title} can’t be read. Its files have been kept.`);
   }
-  return { data: null, awaitsCopy: false, highest, unreadable: [], kept: [] };
+  return nothing;
 };

@@ -3,6 +3,7 @@ export type { StoredDocument } from './document';
 export { explainFailure } from './failure';
 export { FORMAT_VERSION, NewerFormat } from './format';
 export { readLatest, type DocumentSpec } from './generations';
+export { listTree } from './list-tree';
 export * from './schemas/chemical.schema';
 export * from './schemas/common.schema';
 export * from './schemas/entitlement.schema';
