@@ -15,6 +15,7 @@ export { Text } from './common/Text';
 export { Header } from './layout/Header';
 export { Page, Screen } from './layout/Screen';
 export { ScrollBody, type Scroller } from './layout/ScrollBody';
+export { SideBySide } from './layout/SideBySide';
 export { TabPage } from './layout/TabPage';
 export { Rail, TabBar, type TabsProps } from './layout/Tabs';
 export { Theme, usePalette, useTint, type Tone } from './theme/Theme';

@@ -1,6 +1,6 @@
 import { newId } from '@/helpers/id.helper';
 import { createJob } from '@/jobs';
-import { profileDocument } from '@/profile/api/profile.api';
+import { saveProfile } from '@/profile';
 import { launch } from '@/startup/launch';
 import { createTestServices } from '../stand-ins';
 
@@ -32,7 +32,7 @@ export type TestApp = Awaited<ReturnType<typeof launchApp>>;
 /** A fresh install with its business profile saved. */
 export const setUpApp = async () => {
   const app = await launchApp();
-  await profileDocument(app.workspace).update(() => PROFILE);
+  await saveProfile(app.workspace, PROFILE);
   return app;
 };
 

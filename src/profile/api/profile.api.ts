@@ -10,6 +10,8 @@ import {
 
 export const PROFILE_KEY = ['profile'];
 
+export const LOGOS = 'logos';
+
 export const profileSpec = (dataFolder: string): DocumentSpec<Profile> => ({
   folder: `${dataFolder}/profile`,
   name: 'profile',

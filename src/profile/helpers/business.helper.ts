@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { LIMITS } from '@/constants/limits';
+import { typedText } from '@/helpers/text.helper';
+import { profileSchema, type Profile } from '@/storage';
+
+export const businessSchema = profileSchema.extend({
+  name: typedText(LIMITS.name).min(1, 'Enter your business name.'),
+  phone: typedText(LIMITS.label),
+  email: typedText(LIMITS.name).regex(
+    /^$|^[^\s@]+@[^\s@,]+\.[^\s@,]+$/,
+    'Enter an email like hi@example.com, or leave it empty.'
+  ),
+  policyNo: typedText(LIMITS.label),
+  taxId: typedText(LIMITS.label),
+});
+
+export const BLANK_PROFILE: Profile = {
+  name: '',
+  phone: '',
+  email: '',
+  policyNo: '',
+  taxId: '',
+  logo: null,
+  signature: null,
+};
