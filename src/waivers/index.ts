@@ -1,1 +1,18 @@
-export { buildRecord } from './helpers/record.helper';
+// Templates
+export { readTemplates, templatesSpec } from './api/templates.api';
+
+// Signing and absence
+export {
+  applyInitials,
+  confirmPhotos,
+  saveInitials,
+  saveSignature,
+  saveSignerName,
+  saveSignerRole,
+} from './actions/fill-waiver.action';
+export { discardSnapshot, startSigning } from './actions/start-signing.action';
+
+// The record
+export { ensureInkImages } from './actions/ensure-ink-images.action';
+export { readRecord, type CheckedInk, type CheckedRecord } from './actions/read-record.action';
+export { inkFilesOf } from './helpers/ink-files.helper';

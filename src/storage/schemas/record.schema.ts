@@ -63,8 +63,10 @@ export const recordSchema = z.object({
   /** Null unless the customer signed. */
   waiver: recordedWaiverSchema.nullable(),
   absence: absenceSchema
-    .omit({ noticePhotoId: true })
+    .omit({ noticePhotoId: true, business: true })
     .extend({ noticePhoto: recordedPhotoSchema, unsignedClauses: z.array(wordingSchema) })
     .nullable(),
+  /** Door notices photographed for an absence that was never recorded: the customer turned up. */
+  earlierNotices: z.array(recordedPhotoSchema),
 });
 export type ConditionRecord = z.infer<typeof recordSchema>;

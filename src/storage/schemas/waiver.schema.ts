@@ -32,6 +32,9 @@ export const initialsSchema = z.object({
   method: z.enum(['drawn', 'applied']),
   at: momentSchema,
 });
+export type Initials = z.infer<typeof initialsSchema>;
+
+export const SIGNER_ROLES = ['owner', 'tenant', 'manager'] as const;
 
 /** The snapshot that "Start signing" takes, and what the customer has added to it. */
 export const waiverSchema = z.object({
@@ -45,7 +48,7 @@ export const waiverSchema = z.object({
   initials: z.array(initialsSchema),
   photosSeen: z.boolean(),
   signerName: z.string(),
-  signerRole: z.enum(['owner', 'tenant', 'manager']).nullable(),
+  signerRole: z.enum(SIGNER_ROLES).nullable(),
   signature: inkSchema.nullable(),
   signedAt: momentSchema.nullable(),
   fix: fixSchema.nullable(),
@@ -55,6 +58,8 @@ export type Waiver = z.infer<typeof waiverSchema>;
 export const absenceSchema = z.object({
   reason: z.string().min(1),
   noticePhotoId: idSchema,
+  /** Its logo is a copy in the job's folder. */
+  business: profileSchema,
   at: momentSchema,
   fix: fixSchema.nullable(),
 });

@@ -2,8 +2,9 @@ import { STOP_NAMES } from '@/constants/trade';
 import { sha256OfText } from '@/helpers/hash.helper';
 import { inkText } from '@/helpers/ink.helper';
 import type { Ink } from '@/interfaces';
-import { noticePhotoOf, numberedPins, photosOfStop } from '@/jobs';
+import { numberedPins, photosOfStop } from '@/jobs';
 import { recordSchema, type ConditionRecord, type Job, type Profile, type Waiver } from '@/storage';
+import { initialsFor } from './waiver.helper';
 
 export const inkHash = (ink: Ink): string => sha256OfText(inkText(ink));
 
@@ -11,7 +12,7 @@ const signedWaiver = (waiver: Waiver) => ({
   ...waiver,
   signatureSha256: waiver.signature && inkHash(waiver.signature),
   clauses: waiver.clauses.map(clause => {
-    const initials = waiver.initials.find(({ clauseKey }) => clauseKey === clause.key);
+    const initials = initialsFor(waiver, clause.key);
     return { ...clause, initials: initials && { ...initials, inkSha256: inkHash(initials.ink) } };
   }),
 });
@@ -19,6 +20,10 @@ const signedWaiver = (waiver: Waiver) => ({
 /** The facts of a job as it stands. The schema picks the fields and fixes their order. */
 export const buildRecord = (job: Job, business: Profile): ConditionRecord => {
   const pins = numberedPins(job);
+  const notices = job.photos
+    .filter(photo => photo.phase === 'notice')
+    .map(photo => ({ ...photo, pins: [] }));
+  const noticeId = job.absence?.noticePhotoId;
   return recordSchema.parse({
     ...job,
     format: 1,
@@ -35,8 +40,9 @@ export const buildRecord = (job: Job, business: Profile): ConditionRecord => {
     waiver: job.waiver?.signedAt ? signedWaiver(job.waiver) : null,
     absence: job.absence && {
       ...job.absence,
-      noticePhoto: { ...noticePhotoOf(job), pins: [] },
+      noticePhoto: notices.find(({ id }) => id === noticeId),
       unsignedClauses: job.waiver?.clauses ?? [],
     },
+    earlierNotices: notices.filter(({ id }) => id !== noticeId),
   });
 };

@@ -1,0 +1,49 @@
+import { Refusal } from '@/helpers/errors.helper';
+import { newId } from '@/helpers/id.helper';
+import { refuseIfLocked, updateJob } from '@/jobs';
+import type { Job, Workspace } from '@/storage';
+import { snapshotBusiness } from '../api/business.api';
+import { readTemplates } from '../api/templates.api';
+import { STATEMENTS } from '../constants/wording';
+import { clausesFor, templateOrDefault } from '../helpers/template.helper';
+import { refuseIfUnwalked, UNFILLED } from '../helpers/waiver.helper';
+
+interface Input {
+  jobId: string;
+  /** In place of the job's template. */
+  templateId?: string;
+  /** Clauses switched on or off for this job alone, by key. */
+  switched?: Record<string, boolean>;
+}
+
+/** Takes the snapshot. One that is already open stays as it is. */
+export const startSigning = (
+  workspace: Workspace,
+  { jobId, templateId, switched = {} }: Input
+): Promise<Job> =>
+  updateJob(workspace, jobId, async job => {
+    refuseIfLocked(job);
+    refuseIfUnwalked(job);
+    if (job.waiver) return job;
+
+    const openedAt = workspace.services.clock.now();
+    const templates = await readTemplates(workspace);
+    const template = templateOrDefault(templates, templateId ?? job.templateId);
+    const clauses = clausesFor(template, job.services)
+      .filter(({ key, enabled }) => switched[key] ?? enabled)
+      .map(({ key, title, body }) => ({ key, title, body }));
+    if (clauses.length === 0) throw new Refusal('Switch on at least one clause.');
+
+    const business = await snapshotBusiness(workspace, jobId);
+    return {
+      ...job,
+      templateId: template.id,
+      waiver: { id: newId(), openedAt, business, clauses, statements: STATEMENTS, ...UNFILLED },
+    };
+  });
+
+export const discardSnapshot = (workspace: Workspace, jobId: string): Promise<Job> =>
+  updateJob(workspace, jobId, job => {
+    refuseIfLocked(job);
+    return job.waiver ? { ...job, waiver: null } : job;
+  });

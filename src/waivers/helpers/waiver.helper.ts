@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { LIMITS } from '@/constants/limits';
+import { Refusal } from '@/helpers/errors.helper';
+import { countOf, typedText } from '@/helpers/text.helper';
+import { firstMissingStop, refuseIfLocked } from '@/jobs';
+import type { Initials, Job, Profile, Waiver } from '@/storage';
+
+export const signerSchema = z.object({ signerName: typedText(LIMITS.name) });
+
+export const absenceFormSchema = z.object({
+  reason: typedText(LIMITS.reason).min(3, 'Give a reason of at least 3 characters.'),
+});
+
+/** The customer's part of a waiver, before they have touched it. */
+export const UNFILLED = {
+  initials: [],
+  photosSeen: false,
+  signerName: '',
+  signerRole: null,
+  signature: null,
+  signedAt: null,
+  fix: null,
+} satisfies Partial<Waiver>;
+
+export const refuseIfUnwalked = (job: Job): void => {
+  if (firstMissingStop(job)) throw new Refusal('Finish the walk-around first.');
+};
+
+/** The snapshot that the customer is filling in. */
+export const openWaiverOf = (job: Job): Waiver => {
+  refuseIfLocked(job);
+  if (!job.waiver) throw new Refusal('This waiver is not open. Start signing again.');
+  return job.waiver;
+};
+
+export const initialsFor = (waiver: Waiver, clauseKey: string): Initials | undefined =>
+  waiver.initials.find(initials => initials.clauseKey === clauseKey);
+
+/** What "Use my initials" applies: the topmost drawing, never a stray swipe on a later pad. */
+export const adoptedInitials = (waiver: Waiver): Initials | undefined =>
+  waiver.clauses
+    .map(({ key }) => initialsFor(waiver, key))
+    .find(initials => initials?.method === 'drawn');
+
+export const clausesLeft = (waiver: Waiver): Waiver['clauses'] =>
+  waiver.clauses.filter(({ key }) => !initialsFor(waiver, key));
+
+/** `Still needed: 4 initials, photos, name, signature`, or null when it can be signed. */
+export const stillNeeded = (waiver: Waiver): string | null => {
+  const left = clausesLeft(waiver).length;
+  const needed = [
+    left > 0 && countOf(left, 'initial'),
+    !waiver.photosSeen && 'photos',
+    !waiver.signerName && 'name',
+    !waiver.signature && 'signature',
+  ].filter(Boolean);
+  return needed.length > 0 ? `Still needed: ${needed.join(', ')}` : null;
+};
+
+/** The business as a locked job keeps it. Undefined until the lock. */
+export const sealedBusinessOf = (job: Job): Profile | undefined =>
+  job.lockedAt ? (job.absence ?? job.waiver)?.business : undefined;
