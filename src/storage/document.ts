@@ -1,7 +1,13 @@
 import { createQueue } from '@/helpers/queue.helper';
 import type { FileService } from '@/interfaces';
 import { encodeDocument } from './format';
-import { generationPath, readLatest, type DocumentSpec, type Latest } from './generations';
+import {
+  generationPath,
+  listGenerations,
+  readLatest,
+  type DocumentSpec,
+  type Latest,
+} from './generations';
 
 export interface DocumentOptions<Data> extends DocumentSpec<Data> {
   /** True for a change that no fallback may undo. It is then written twice. */

@@ -1,3 +1,4 @@
+import { checkPlan } from '@/billing/actions/plan.action';
 import { newId } from '@/helpers/id.helper';
 import { createJob } from '@/jobs';
 import { saveProfile } from '@/profile';
@@ -24,6 +25,8 @@ export const launchApp = async (root?: string) => {
   const notices = [];
   const workspace = await launch(services, notice => notices.push(notice));
   launched.push(workspace);
+  // Queues behind the launch's own check, so that a test counts no file operation of that.
+  await checkPlan(workspace);
   return { workspace, services, notices };
 };
 

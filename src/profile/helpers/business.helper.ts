@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
 import { typedText } from '@/helpers/text.helper';
 import { profileSchema, type Profile } from '@/storage';
