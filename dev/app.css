@@ -41,3 +41,8 @@ body,
   font: 14px/1.4 Inter-Medium;
   pointer-events: none;
 }
+
+/* The launch screen. */
+#app:empty {
+  background: #0b1f36 url('/favicon.svg') center / 96px no-repeat;
+}

@@ -90,3 +90,16 @@ test('a browser that withholds its file system is told why', async ({ page }) =>
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('private window');
 });
+
+test('opening the settings grants what was denied and brings the app forward', async ({ page }) => {
+  await openApp(page);
+  await setStandIns(page, { camera: 'denied' });
+  const onReturn = await page.evaluate(() => {
+    const { camera, system } = window.services;
+    return new Promise(resolve => {
+      system.onForeground(() => resolve(camera.permission()));
+      system.openSettings();
+    });
+  });
+  expect(onReturn).toBe('granted');
+});

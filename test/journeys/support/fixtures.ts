@@ -67,5 +67,7 @@ export const goOffline = async (page: Page) => {
     ({ origin, pathname }) => origin === app && installed.test(pathname),
     async route => route.fulfill({ response: await route.fetch() })
   );
+  // Under APP_URL, Vite's hot-reload socket would complain after a relaunch.
+  await page.context().routeWebSocket(/\/\?token=/, () => {});
   await page.context().setOffline(true);
 };
