@@ -13,11 +13,13 @@ interface Props extends PropsWithChildren {
   /** Fixed above and below the content that scrolls. */
   pinned?: ReactNode;
   footer?: ReactNode;
+  /** For a list that is searched, so that the sheet does not jump as it shortens. */
+  bodyHeight?: number;
   onClose: () => void;
 }
 
 /** From the bottom on a phone, centered on a tablet. Mount it to open it. */
-export const Sheet = ({ title, leading, pinned, footer, onClose, children }: Props) => (
+export const Sheet = ({ title, leading, pinned, footer, bodyHeight, onClose, children }: Props) => (
   <Overlay
     role="dialog"
     label={title}
@@ -31,7 +33,10 @@ export const Sheet = ({ title, leading, pinned, footer, onClose, children }: Pro
       <IconButton icon="close" label="Close" onPress={onClose} />
     </View>
     {!!pinned && <View className="px-4 pb-3">{pinned}</View>}
-    <ScrollBody className="shrink grow-0" contentContainerClassName="gap-2.5 px-4">
+    <ScrollBody
+      className="shrink grow-0"
+      style={{ height: bodyHeight }}
+      contentContainerClassName="gap-2.5 px-4">
       {children}
     </ScrollBody>
     {!!footer && <View className="gap-2 px-4 pt-3">{footer}</View>}
