@@ -1,0 +1,67 @@
+import { PDFHexString } from '@cantoo/pdf-lib';
+import printFonts from '@/assets/print-fonts.json';
+import palette from '@/constants/palette.json';
+import type { Draft, DraftPage } from './draft';
+import { colorOp, op, placeOp, scoped } from './operators';
+import type { PdfPage, TextStyle } from './pdf.interface';
+import { advanceOf, runsOf } from './typeface';
+import { lineHeightOf, type Typesetter } from './typesetter';
+
+const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** Readers expect letters in the order that they are seen, and turn right-to-left text around. */
+const asSeen = (text: string) =>
+  RIGHT_TO_LEFT.test(text) ? (text.match(/\d+|./gu) ?? []).reverse().join('') : text;
+
+export const textDrawer = (
+  draft: Draft,
+  page: DraftPage,
+  typesetter: Typesetter
+): PdfPage['text'] => {
+  const letters = (text: string, style: TextStyle, x: number) => {
+    const font = draft.refer(page, { kind: 'font', key: style.weight ?? 'regular' });
+    const setting = op('Tf', style.size) + op('Tc', style.letterSpacing ?? 0);
+    return `BT\n${font} ${setting}${op('Tm', 1, 0, 0, -1, x, 0)}${draft.encode(text)} Tj\nET\n`;
+  };
+
+  /** Color poured through the device's picture of the run, over unseen letters to search and copy. */
+  const masked = (text: string, style: TextStyle, x: number) => {
+    const { path, width, height, baseline } = typesetter.maskOf(text, style);
+    const mask = draft.refer(page, { kind: 'mask', key: path });
+    const picture = `${placeOp({ x, y: -baseline, width, height })}${mask} gs\n0 0 1 1 re f\n`;
+
+    const natural = [...text].reduce((sum, letter) => sum + advanceOf(letter, style.weight), 0);
+    const unseen =
+      op('Tr', 3) +
+      op('Tz', (100 * width) / (natural * style.size)) +
+      letters(asSeen(text), { ...style, letterSpacing: 0 }, x);
+    const actualText = PDFHexString.fromText(text).toString();
+    return scoped(picture) + scoped(`/Span << /ActualText ${actualText} >> BDC\n${unseen}EMC\n`);
+  };
+
+  return (text, style) => {
+    const { lines, size } = typesetter.set(text, style);
+    const lineHeight = lineHeightOf(style);
+    const capHeight = (style.size * printFonts.regular.capHeight) / 1000;
+
+    lines.forEach(({ line, width }, index) => {
+      if (!line) return;
+      // The device may draw a whole run a little wider than the words that it was wrapped by.
+      const squeeze = Math.min(1, size.width / width);
+      const spare = (style.width ?? 0) - width * squeeze;
+      const left = style.x + spare * ALIGNMENTS[style.align ?? 'left'];
+      const baseline = style.y + lineHeight * (index + 0.5) + capHeight / 2;
+
+      let content = op('cm', squeeze, 0, 0, 1, left, baseline);
+      content += colorOp('rg', style.color ?? palette.light.ink);
+      let x = 0;
+      for (const run of runsOf(line)) {
+        content += (run.fromDevice ? masked : letters)(run.text, style, x);
+        x += typesetter.widthOf(run.text, style);
+      }
+      page.content.push(scoped(content));
+    });
+    return size;
+  };
+};

@@ -1,0 +1,4 @@
+export { createPdf } from './create-pdf';
+export { PAGE } from './draft';
+export type * from './pdf.interface';
+export { lineHeightOf } from './typesetter';
