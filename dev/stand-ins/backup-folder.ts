@@ -2,6 +2,7 @@ import { codedError, messageOf } from '@/helpers/errors.helper';
 import type { BackupFolderFault, BackupFolderService, TransferOptions } from '@/interfaces';
 import { controls } from '../controls';
 import { files, readBlob, writeBlob } from './files';
+import { whenMissing } from './private-files/handles';
 
 /** Beside the app's own folder, so that backups outlive a reinstall as they do on a phone. */
 const FOLDER = 'Asfound backups';
@@ -81,4 +82,6 @@ export const backupFolder: BackupFolderService = {
       throw asFault(error, options);
     }
   },
+
+  remove: async name => (await reach()).removeEntry(name).catch(whenMissing(undefined)),
 };

@@ -72,7 +72,9 @@ export const createArchive = (files: FileService): ArchiveService => {
       (await read(archive)).map(({ entry, ...rest }) => ({ ...rest, isFolder: entry.directory })),
 
     unzip: async (archive, folder, options = {}) => {
-      const entries = await read(archive);
+      const isWanted = ({ path }: { path: string }) =>
+        options.only?.some(wanted => `${path}/`.startsWith(`${wanted}/`)) ?? true;
+      const entries = (await read(archive)).filter(isWanted);
       const total = sizeOf(entries);
       let done = 0;
       for (const { entry, path, size } of entries) {

@@ -13,12 +13,17 @@ export interface ArchiveEntry {
   isFolder: boolean;
 }
 
+interface UnzipOptions extends TransferOptions {
+  /** Unpacks just these files, and all that is in these folders. Never empty. */
+  only?: string[];
+}
+
 export interface ArchiveService {
   /** Stores the contents of `folder`, uncompressed, at the top of a new archive. */
   zip(folder: string, archive: string, options?: TransferOptions): Promise<void>;
   /** Rejects when the file is not a whole ZIP. */
   entries(archive: string): Promise<ArchiveEntry[]>;
-  unzip(archive: string, folder: string, options?: TransferOptions): Promise<void>;
+  unzip(archive: string, folder: string, options?: UnzipOptions): Promise<void>;
 }
 
 export interface SharedFile {
@@ -48,4 +53,6 @@ export interface BackupFolderService {
   put(path: string, name: string, options?: TransferOptions): Promise<void>;
   /** Copies a file in, to a private `path` whose folder exists. */
   take(name: string, path: string, options?: TransferOptions): Promise<void>;
+  /** Does nothing when the file is gone already. */
+  remove(name: string): Promise<void>;
 }

@@ -91,6 +91,7 @@ export const createBackupFolder = (files: Pick<FileService, 'uri'>) => {
       }
     },
     take: async (name, path, options) => copy(join(reach(), name), onDisk(path), options),
+    remove: async name => rm(join(reach(), name), { force: true }),
   };
 
   return {

@@ -58,6 +58,9 @@ export const archive: ArchiveService = {
   unzip: (path, folder, options = {}) =>
     inTurn(async () => {
       await files.makeFolder(folder);
-      await transfer(() => native.unzip(absolutePath(path), absolutePath(folder)), options);
+      await transfer(
+        () => native.unzip(absolutePath(path), absolutePath(folder), { entries: options.only }),
+        options
+      );
     }),
 };

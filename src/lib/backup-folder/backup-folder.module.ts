@@ -66,4 +66,5 @@ export const backupFolder: BackupFolderService = {
     inTurn(() => copy(() => nativeFolder.importFile(name, absolutePath(path)), options)).catch(
       rethrow
     ),
+  remove: name => inTurn(() => nativeFolder.removeFile(name)).catch(rethrow),
 };
