@@ -1,5 +1,6 @@
 import type { SkData, SkImage } from '@shopify/react-native-skia';
 import { boxOf } from '@/helpers/box.helper';
+import { UNREADABLE_PICTURE } from '@/helpers/errors.helper';
 import type { DrawingName, Drawings, Size } from '@/interfaces';
 import type { Studio } from './studio';
 
@@ -36,7 +37,7 @@ export const asPng = (image: SkImage): Output => {
 export const decode = (easel: Easel, file: SkData | undefined): SkImage => {
   'worklet';
   const image = file && easel.skia.Image.MakeImageFromEncoded(file);
-  if (!image) throw new Error('The picture could not be read. Its file may be damaged.');
+  if (!image) throw new Error(UNREADABLE_PICTURE);
   return easel.keep(image);
 };
 

@@ -1,6 +1,9 @@
 /** A failure whose message is written for the user. */
 export class Refusal extends Error {}
 
+/** Only its message comes back from the thread that draws, so that is how this failure is told. */
+export const UNREADABLE_PICTURE = 'The picture could not be read. Its file may be damaged.';
+
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 

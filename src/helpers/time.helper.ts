@@ -8,6 +8,13 @@ export const toMoment = (instant: Date | number): Moment =>
 
 export const millisOf = (moment: Moment): number => Date.parse(moment);
 
+/** An instant close to `moment`, at that moment's offset. */
+export const atOffsetOf = (moment: Moment, instant: number): Moment => {
+  const offset = /[+-]\d\d:\d\d$/.exec(moment)?.[0] ?? 'Z';
+  const wallClock = instant - millisOf(`1970-01-01T00:00:00${offset}`);
+  return new Date(wallClock).toISOString().replace('Z', offset);
+};
+
 // A moment spells out its own wall-clock time. Reading that text, and never a Date, is what keeps
 // 14:00 in July at 14:00 in any later season or place.
 

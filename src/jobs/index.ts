@@ -18,6 +18,14 @@ export { createJob } from './actions/create-job.action';
 export { markNoAccess } from './actions/no-access.action';
 
 // Photos
+export { deletePhoto } from './actions/delete-photo.action';
+export { makeOverview } from './actions/make-overview.action';
+export { renderPair } from './actions/render-pair.action';
+export { settleFixes } from './actions/settle-fixes.action';
+export { finishStamps, pauseStamping, resumeStamping } from './actions/stamp-photos.action';
+export { takePhoto } from './actions/take-photo.action';
+export { pairsOf } from './helpers/pair.helper';
+export { fixAt } from './store/location.store';
 export { bandText, subjectOf } from './helpers/band.helper';
 
 // Pins

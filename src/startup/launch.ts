@@ -1,6 +1,6 @@
 import { followPlan } from '@/billing';
 import type { Services } from '@/interfaces';
-import { finishDeletions } from '@/jobs';
+import { finishDeletions, resumeStamping } from '@/jobs';
 import { loadSettings } from '@/profile';
 import { openWorkspace, type Workspace } from '@/storage';
 
@@ -9,5 +9,6 @@ export const launch = async (services: Services, tell: Workspace['tell']): Promi
   const workspace = await openWorkspace(services, tell);
   await Promise.all([loadSettings(workspace), finishDeletions(workspace)]);
   followPlan(workspace);
+  resumeStamping(workspace);
   return workspace;
 };

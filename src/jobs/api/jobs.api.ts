@@ -7,7 +7,7 @@ import {
   type Workspace,
 } from '@/storage';
 import { applyJobRules } from '../helpers/job-rules.helper';
-import { jobSpec } from './job-paths.api';
+import { jobCacheFolder, jobSpec } from './job-paths.api';
 import { keepingSummary } from './summaries.api';
 
 export const jobKey = (jobId: string) => ['job', jobId];
@@ -65,6 +65,7 @@ const deletedFolder = (workspace: Workspace) => `${workspace.dataFolder}/deleted
 
 const removeDeleted = async (workspace: Workspace, jobId: string) => {
   await workspace.services.files.remove(jobSpec(workspace.dataFolder, jobId).folder);
+  await workspace.services.files.remove(jobCacheFolder(jobId));
   await workspace.services.files.remove(`${deletedFolder(workspace)}/${jobId}`);
 };
 

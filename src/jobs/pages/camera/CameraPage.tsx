@@ -1,3 +1,58 @@
-import { Screen } from '@/components';
+import { useState } from 'react';
+import { STOP_NAMES } from '@/constants/trade';
+import { dotted } from '@/helpers/text.helper';
+import type { Job } from '@/storage';
+import { CameraView } from '../../components/camera/CameraView';
+import { NoAccessSheet } from '../../components/NoAccessSheet';
+import { NothingToShoot } from '../../components/camera/NothingToShoot';
+import { withJob, type JobPageProps } from '../../components/withJob';
+import { CLOSE_UP_ADVICE, FRAMING_ADVICE } from '../../constants/framing';
+import { firstMissingStop, photosOfStop } from '../../helpers/job.helper';
 
-export const CameraPage = () => <Screen title="Camera" />;
+export const CameraPage = withJob(({ job, route, navigation }: JobPageProps<'Camera'>) => {
+  const { jobId, stopId, retakeOf } = route.params;
+  const [givingReason, setGivingReason] = useState(false);
+  // As it was on opening, so that the words do not change between the save and the next page.
+  const [overviewId] = useState(photosOfStop(job, stopId)[0]?.id);
+  const stop = job.stops.find(({ id }) => id === stopId);
+  if (!stop) return <NothingToShoot />;
+
+  const isOverview = overviewId === retakeOf;
+  const kind = isOverview ? 'Overview' : 'Close-up';
+
+  const moveOn = (saved: Job) => {
+    const next = firstMissingStop(saved);
+    if (next) navigation.replace('Camera', { jobId, stopId: next.id });
+    else navigation.goBack();
+  };
+
+  return (
+    <>
+      <CameraView
+        job={job}
+        shot={{ phase: 'before', stopId, retakeOf }}
+        title={STOP_NAMES[stop.kind]}
+        subtitle={dotted(
+          kind,
+          retakeOf ? 'retake' : `stop ${stop.order + 1} of ${job.stops.length}`
+        )}
+        advice={isOverview ? FRAMING_ADVICE[stop.kind] : CLOSE_UP_ADVICE}
+        action={
+          overviewId
+            ? undefined
+            : { title: 'No access', icon: 'cancel', onPress: () => setGivingReason(true) }
+        }
+        onTaken={photo => navigation.replace('Photo', { jobId, photoId: photo.id })}
+        onClose={navigation.goBack}
+      />
+      {givingReason && (
+        <NoAccessSheet
+          job={job}
+          stop={stop}
+          onClose={() => setGivingReason(false)}
+          onSaved={moveOn}
+        />
+      )}
+    </>
+  );
+});

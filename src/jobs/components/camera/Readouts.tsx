@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { Icon, Text, type IconName, type Tone } from '@/components';
+import { formatAccuracy, formatBearing, formatBytes, NO_FIX } from '@/helpers/units.helper';
+import { useSettings } from '@/profile/ui';
+import { compassPoint } from '../../helpers/bearing.helper';
+import { useHeading } from '../../hooks/useHeading';
+import { useLocationWatch } from '../../hooks/useLocationWatch';
+import { useLowStorage } from '../../hooks/useLowStorage';
+
+const Readout = ({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }) => (
+  <View className="flex-row items-center gap-1 rounded-full bg-black/70 px-3 py-1.5">
+    <Icon name={icon} tone={tone} size={15} />
+    <Text variant="control" tone="white">
+      {text}
+    </Text>
+  </View>
+);
+
+const Accuracy = () => {
+  const { state, accuracyM } = useLocationWatch();
+  const { lengthUnit } = useSettings();
+  if (state === 'fix') {
+    return (
+      <Readout icon="crosshairs-gps" tone="done" text={formatAccuracy(accuracyM, lengthUnit)} />
+    );
+  }
+  return state === 'denied' ? (
+    <Readout icon="crosshairs-off" tone="gold" text="Location off" />
+  ) : (
+    <Readout icon="crosshairs-question" tone="gold" text={NO_FIX} />
+  );
+};
+
+const Bearing = () => {
+  const heading = useHeading();
+  const degrees = formatBearing(heading);
+  return heading === null ? (
+    <Readout icon="compass-off-outline" tone="gold" text={degrees} />
+  ) : (
+    <Readout icon="compass-outline" tone="white" text={`${degrees} ${compassPoint(heading)}`} />
+  );
+};
+
+/** What the band would say now. Showing them is what keeps both sensors running. */
+export const Readouts = () => {
+  const left = useLowStorage();
+  return (
+    <View className="pointer-events-none absolute inset-x-3 top-3 flex-row items-start justify-between">
+      <View className="items-start gap-2">
+        <Accuracy />
+        {left !== null && <Readout icon="alert" tone="gold" text={`${formatBytes(left)} free`} />}
+      </View>
+      <Bearing />
+    </View>
+  );
+};
