@@ -10,6 +10,8 @@ export {
   saveSignerName,
   saveSignerRole,
 } from './actions/fill-waiver.action';
+export { recordAbsence } from './actions/record-absence.action';
+export { signWaiver } from './actions/sign-waiver.action';
 export { discardSnapshot, startSigning } from './actions/start-signing.action';
 
 // The record

@@ -5,15 +5,14 @@ import type { Job, Workspace } from '@/storage';
 import { snapshotBusiness } from '../api/business.api';
 import { readTemplates } from '../api/templates.api';
 import { STATEMENTS } from '../constants/wording';
-import { clausesFor, templateOrDefault } from '../helpers/template.helper';
-import { refuseIfUnwalked, UNFILLED } from '../helpers/waiver.helper';
+import { clausesFor, templateOrDefault, type Switched } from '../helpers/template.helper';
+import { CLAUSE_NEEDED, refuseIfUnwalked, UNFILLED } from '../helpers/waiver.helper';
 
 interface Input {
   jobId: string;
   /** In place of the job's template. */
   templateId?: string;
-  /** Clauses switched on or off for this job alone, by key. */
-  switched?: Record<string, boolean>;
+  switched?: Switched;
 }
 
 /** Takes the snapshot. One that is already open stays as it is. */
@@ -29,10 +28,10 @@ export const startSigning = (
     const openedAt = workspace.services.clock.now();
     const templates = await readTemplates(workspace);
     const template = templateOrDefault(templates, templateId ?? job.templateId);
-    const clauses = clausesFor(template, job.services)
-      .filter(({ key, enabled }) => switched[key] ?? enabled)
+    const clauses = clausesFor(template, job.services, switched)
+      .filter(clause => clause.enabled)
       .map(({ key, title, body }) => ({ key, title, body }));
-    if (clauses.length === 0) throw new Refusal('Switch on at least one clause.');
+    if (clauses.length === 0) throw new Refusal(CLAUSE_NEEDED);
 
     const business = await snapshotBusiness(workspace, jobId);
     return {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { SERVICES, type Service } from '@/constants/trade';
+import { SERVICES, STOP_NAMES, type Service } from '@/constants/trade';
 import { Refusal } from '@/helpers/errors.helper';
-import { fold, typedText } from '@/helpers/text.helper';
+import { countOf, fold, typedText } from '@/helpers/text.helper';
 import type { Clause, Template, Templates } from '@/storage';
 import { STANDARD_CLAUSES } from '../constants/wording';
 
@@ -16,9 +16,14 @@ export const templateWithId = (templates: Templates, templateId: string): Templa
 export const templateOrDefault = (templates: Templates, templateId: string): Template =>
   templates.find(({ id }) => id === templateId) ?? templates[0];
 
-/** The clauses that bear on any of these services, whether switched on or off. */
-export const clausesFor = (template: Template, services: Service[]): Clause[] =>
-  template.clauses.filter(clause => clause.services.some(service => services.includes(service)));
+/** Clauses switched on or off for one job alone, by key. */
+export type Switched = Record<string, boolean>;
+
+/** The clauses that bear on any of these services, each on or off as it is for this job. */
+export const clausesFor = (template: Template, services: Service[], switched: Switched): Clause[] =>
+  template.clauses
+    .filter(clause => clause.services.some(service => services.includes(service)))
+    .map(clause => ({ ...clause, enabled: switched[clause.key] ?? clause.enabled }));
 
 /** Undefined for a clause of the contractor's own. */
 export const standardClause = (clauseKey: string): Clause | undefined =>
@@ -53,3 +58,17 @@ export const clauseFormSchema = z.object({
   enabled: z.boolean(),
 });
 export type ClauseForm = z.infer<typeof clauseFormSchema>;
+
+/** `12 of 13 clauses on` */
+export const tallyClauses = (clauses: Clause[]): string =>
+  `${clauses.filter(clause => clause.enabled).length} of ${countOf(clauses.length, 'clause')} on`;
+
+export const nameServices = (services: Service[]): string =>
+  services.map(service => STOP_NAMES[service]).join(', ');
+
+export const describeServices = (services: Service[]): string => {
+  const [left, ...moreLeft] = SERVICES.filter(service => !services.includes(service));
+  if (!left) return 'All services';
+  if (moreLeft.length === 0) return `All services but ${STOP_NAMES[left]}`;
+  return nameServices(services);
+};

@@ -5,6 +5,10 @@ import { countOf, typedText } from '@/helpers/text.helper';
 import { firstMissingStop, refuseIfLocked } from '@/jobs';
 import type { Initials, Job, Profile, Waiver } from '@/storage';
 
+export const CLAUSE_NEEDED = 'Switch on at least one clause.';
+export const NOTICE_NEEDED = 'Photograph the notice you left at the door first.';
+export const WAITING_FOR_FIX = 'Waiting for GPS, 10 seconds at most';
+
 export const signerSchema = z.object({ signerName: typedText(LIMITS.name) });
 
 export const absenceFormSchema = z.object({
@@ -44,6 +48,24 @@ export const adoptedInitials = (waiver: Waiver): Initials | undefined =>
 
 export const clausesLeft = (waiver: Waiver): Waiver['clauses'] =>
   waiver.clauses.filter(({ key }) => !initialsFor(waiver, key));
+
+/** The next clause without initials after this one, or else the first that was passed over. */
+export const clauseAfter = (waiver: Waiver, clauseKey: string): string | undefined => {
+  const keys = waiver.clauses.map(({ key }) => key);
+  const place = keys.indexOf(clauseKey);
+  return [...keys.slice(place + 1), ...keys.slice(0, place)].find(key => !initialsFor(waiver, key));
+};
+
+/** `4 of 8 initialed` */
+export const tallyInitials = (waiver: Waiver): string =>
+  `${waiver.initials.length} of ${waiver.clauses.length} initialed`;
+
+/** From 0 to 1, over everything that signing needs. */
+export const signingProgress = (waiver: Waiver): number => {
+  const rest = [waiver.photosSeen, waiver.signerName, waiver.signature];
+  const done = waiver.initials.length + rest.filter(Boolean).length;
+  return done / (waiver.clauses.length + rest.length);
+};
 
 /** `Still needed: 4 initials, photos, name, signature`, or null when it can be signed. */
 export const stillNeeded = (waiver: Waiver): string | null => {

@@ -1,0 +1,87 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { INITIALS, SIGNATURE } from '../../support/ink';
+import { takePhoto } from './camera';
+
+const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+export const clauseCard = (page: Page, title: string) =>
+  page.getByRole('group', { name: title, exact: true });
+
+/** Each clause's pad, or the initials that have taken its place. */
+export const initialsPads = (page: Page) => page.getByRole('img', { name: /^Initials for / });
+
+export const signaturePad = (page: Page) =>
+  page.getByRole('img', { name: 'Signature', exact: true });
+
+/** Draws strokes given in the pad's own points, which are 320 across. */
+export const draw = async (pad: Locator, strokes: number[][]) => {
+  const { mouse } = pad.page();
+  await pad.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await pad.hover();
+  const box = await pad.boundingBox();
+  const scale = box.width / 320;
+  for (const stroke of strokes) {
+    for (let i = 0; i < stroke.length; i += 2) {
+      const steps = i > 0 && stroke.length <= 4 ? 4 : 1;
+      await mouse.move(box.x + stroke[i] * scale, box.y + stroke[i + 1] * scale, { steps });
+      if (i === 0) await mouse.down();
+    }
+    await mouse.up();
+  }
+};
+
+/** Two taps, from a page whose main button is "Open waiver" to the customer's page. */
+export const startSigning = async (page: Page) => {
+  await button(page, 'Open waiver').click();
+  await button(page, 'Start signing').click();
+  await expect(button(page, 'Hold to exit')).toBeVisible();
+};
+
+/** On the customer's page, everything but the tap on "Sign". */
+export const fillWaiver = async (page: Page, name = 'Sample Signer') => {
+  await draw(initialsPads(page).first(), INITIALS.strokes);
+  const unused = button(page, 'Use my initials');
+  for (let left = (await initialsPads(page).count()) - 1; left > 0; left--) {
+    await expect(unused).toHaveCount(left);
+    await unused.first().click();
+  }
+  await expect(unused).toHaveCount(0);
+  await page.getByRole('checkbox', { name: 'I have seen the pre-wash photos' }).click();
+  await page.getByRole('textbox', { name: 'Full name' }).fill(name);
+  await draw(signaturePad(page), SIGNATURE.strokes);
+};
+
+/** From the customer's page to the Waiver page. */
+export const holdToExit = async (page: Page) => {
+  await button(page, 'Hold to exit').hover();
+  await page.mouse.down();
+  await expect(button(page, 'Hold to exit')).toBeHidden();
+  await page.mouse.up();
+};
+
+/** From a page whose main button is "Open waiver" to the signed Waiver page. */
+export const signWaiver = async (page: Page, name?: string) => {
+  await startSigning(page);
+  await fillWaiver(page, name);
+  await button(page, 'Sign').click();
+  await expect(page.getByRole('heading', { name: 'Signed. Thank you.' })).toBeVisible();
+  await holdToExit(page);
+};
+
+/** From a page whose main button is "Open waiver" to the Waiver page of a job locked as absent. */
+export const recordAbsence = async (page: Page, reason = 'No answer at the door') => {
+  await button(page, 'Open waiver').click();
+  await button(page, 'Customer absent').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await button(page, 'Photograph the notice').click();
+  await takePhoto(page);
+  await button(page, 'Record absence').click();
+  await button(page, 'Lock as not signed').click();
+  await expect(button(page, 'Send the customer a copy')).toBeVisible();
+};
+
+/** From a locked job's Waiver page to its Job page. */
+export const backToJob = async (page: Page) => {
+  await button(page, 'Go to the job').click();
+  await expect(page.getByRole('button', { name: 'Chemical log' })).toBeVisible();
+};
