@@ -1,0 +1,38 @@
+import type { FileStatus } from '@/storage';
+import type { CheckedInk } from '@/waivers';
+import type { CheckedEvidence } from '../interfaces/export-source.interface';
+
+const FAULTS = { altered: 'has been altered', missing: 'is missing' };
+
+const problemOf = (thing: string, status: FileStatus = 'ok'): string[] =>
+  status === 'ok' ? [] : [`${thing} ${FAULTS[status]}.`];
+
+/** For the seal and the ink, which are texts in the job and not files. */
+export const statusOfText = (
+  checked: Pick<CheckedInk, 'intact'> | null | undefined
+): FileStatus => {
+  if (!checked) return 'missing';
+  return checked.intact ? 'ok' : 'altered';
+};
+
+/** The gravest come first. */
+export const problemsOf = (evidence: Omit<CheckedEvidence, 'problems'>): string[] => {
+  const { record, seal, ink, logo, inkImages } = evidence;
+  const photos = [...evidence.photos.values()];
+  return [
+    record.lockedAt ? problemOf('The sealed record', statusOfText(seal)) : [],
+    ...photos.map(photo => problemOf(`${photo.title}: the original`, photo.originalStatus)),
+    record.waiver ? problemOf('The customer’s signature', statusOfText(ink.customer)) : [],
+    ...(record.waiver?.clauses ?? []).map(({ key, title }) =>
+      problemOf(`The drawing of the initials for “${title}”`, statusOfText(ink.initials[key]))
+    ),
+    record.business.signatureSha256
+      ? problemOf('The contractor’s signature', statusOfText(ink.contractor))
+      : [],
+    ...photos.map(({ title, stamp, copyStatus }) =>
+      stamp ? problemOf(`${title}: the stamped copy`, copyStatus) : []
+    ),
+    ...inkImages.map(({ path, status }) => problemOf(`The picture ${path}`, status)),
+    problemOf('The logo', logo?.status),
+  ].flat();
+};

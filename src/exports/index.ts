@@ -1,0 +1,1 @@
+export { gatherExport } from './actions/gather-export.action';
