@@ -31,11 +31,13 @@ const check = platform => {
     `--assets-dest=${folder}`,
   ]);
 
-  const { sources } = readJson(`${bundle}.map`);
+  const { sources, sourcesContent } = readJson(`${bundle}.map`);
   const paths = sources.map(source => relative('.', source).replaceAll(sep, '/'));
   if (!paths.includes('index.js')) throw new Error('The source map has paths of an unknown form.');
   const strays = paths.filter(path => NOT_SHIPPED.test(path));
   if (strays.length) throw new Error(`The release would ship ${strays.join(', ')}.`);
+  const styles = paths.findIndex(path => path.endsWith(`css-interop/.cache/${platform}.js`));
+  if (!sourcesContent[styles]) throw new Error('The release would ship without its styles.');
 
   const summary = `${paths.length} modules, ${megabytes(bundle)} of JavaScript`;
   if (!HERMESC) return `${summary}; NOT compiled, as there is no hermesc for this computer`;
