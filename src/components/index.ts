@@ -27,3 +27,4 @@ export { Placeholder, Waiting } from './ui/Placeholder';
 export { Sheet } from './ui/Sheet';
 export { toast, ToastHost } from './ui/Toasts';
 export { askToDiscard, useDiscardGuard } from './ui/useDiscardGuard';
+export { useSubmit } from './ui/useSubmit';

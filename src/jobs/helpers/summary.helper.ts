@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, jobSchema, type Job } from '@/storage';
 import { beforePhotos } from './job.helper';
+import { resolvedStops } from './progress.helper';
 
 const summarySchema = jobSchema
   .pick({
@@ -42,7 +43,7 @@ export const summarize = (job: Job): JobSummary => ({
   lockedAt: job.lockedAt,
   chemicals: job.chemicals,
   stops: job.stops.length,
-  resolvedStops: job.stops.filter(stop => stop.state !== 'missing').length,
+  resolvedStops: resolvedStops(job),
   photos: job.photos.length,
   unstampedPhotos: job.photos.filter(photo => !photo.stamp).length,
   pins: job.pins.length,

@@ -1,3 +1,75 @@
-import { TabPage } from '@/components';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import {
+  Banner,
+  Button,
+  Placeholder,
+  ScrollBody,
+  SearchField,
+  TabPage,
+  Waiting,
+} from '@/components';
+import { countOf } from '@/helpers/text.helper';
+import { useOpenPages } from '@/hooks';
+import { searchJobs } from '../../helpers/search.helper';
+import { useJobList } from '../../hooks/useJobList';
+import { JobList } from './ui/JobList';
 
-export const JobsPage = () => <TabPage title="Jobs" icon="clipboard-text-outline" />;
+const TAB = { title: 'Jobs', icon: 'clipboard-text-outline' } as const;
+
+const NoJobs = () => {
+  const openPages = useOpenPages();
+  return (
+    <Placeholder
+      icon="home-search-outline"
+      title="No jobs yet"
+      message="Walk the property, pin what is already damaged, and get it signed before you wash.">
+      <Button title="New job" icon="plus" onPress={() => openPages({ name: 'NewJob' })} />
+    </Placeholder>
+  );
+};
+
+export const JobsPage = () => {
+  const { jobs, load } = useJobList();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed);
+  const found = useMemo(() => searchJobs(jobs, query), [jobs, query]);
+  const total = countOf(jobs.length, 'job');
+
+  if (jobs.length === 0) {
+    // Otherwise the search that found the last job to be deleted would hide the next one made.
+    if (typed) setTyped('');
+    return <TabPage {...TAB}>{load.isSuccess ? <NoJobs /> : <Waiting query={load} />}</TabPage>;
+  }
+
+  const tally = found === jobs ? total : `${found.length} of ${total}`;
+  return (
+    <TabPage {...TAB} tally={load.isPending ? 'Loading…' : tally} scrolls={false}>
+      <View className="gap-2.5 px-4 pb-2.5">
+        <SearchField
+          placeholder="Search customer or address"
+          value={typed}
+          onChangeText={setTyped}
+        />
+        {load.error && (
+          <Banner tone="danger" title="Older jobs didn’t load" message={load.error.message}>
+            <Button title="Try again" variant="quiet" size="sm" onPress={() => load.refetch()} />
+          </Banner>
+        )}
+      </View>
+      {found.length > 0 && <JobList jobs={found} query={query} />}
+      {found.length === 0 && load.isPending && <Waiting query={load} />}
+      {found.length === 0 && !load.isPending && (
+        <ScrollBody>
+          <Placeholder
+            icon="magnify"
+            tone="muted"
+            title="No matching jobs"
+            message="Try part of the customer’s name or the street.">
+            <Button title="Show all jobs" variant="outline" onPress={() => setTyped('')} />
+          </Placeholder>
+        </ScrollBody>
+      )}
+    </TabPage>
+  );
+};

@@ -1,0 +1,133 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import {
+  Button,
+  ChooseMany,
+  FormField,
+  Screen,
+  Section,
+  useSubmit,
+  Waiting,
+  type IconName,
+  type Scroller,
+} from '@/components';
+import { ELEVATIONS, SERVICES, STOP_NAMES, SURFACES } from '@/constants/trade';
+import { capitalize, countOf } from '@/helpers/text.helper';
+import type { Job, Templates, Workspace } from '@/storage';
+import { useTemplates } from '@/waivers/ui';
+import { jobDetailsSchema, type JobDetails } from '../../../helpers/job-details.helper';
+import { TemplateChoice, templateOr } from './TemplateChoice';
+
+interface Props {
+  title: string;
+  button: { title: string; icon: IconName };
+  /** The job whose details the form starts from. */
+  from?: Job;
+  /** Gives null when the user thinks better of it. */
+  save: (workspace: Workspace, details: JobDetails) => Promise<Job | null>;
+  onSaved: (job: Job) => void;
+}
+
+const Form = ({
+  title,
+  button,
+  templates,
+  from,
+  save,
+  onSaved,
+}: Props & { templates: Templates }) => {
+  const scroller = useRef<Scroller>(null);
+  const form = useForm({
+    resolver: zodResolver(jobDetailsSchema),
+    defaultValues: {
+      customerName: from?.customerName ?? '',
+      site: from?.site ?? '',
+      services: from?.services ?? [],
+      surfaces: from?.surfaces ?? [],
+      templateId: templateOr(templates, from?.templateId).id,
+    },
+  });
+  const { control } = form;
+  const services = useWatch({ control, name: 'services' });
+  const { submit, busy } = useSubmit(form, save, onSaved);
+  const showErrors = () => scroller.current?.scrollTo({ y: 0 });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={countOf(ELEVATIONS.length + services.length, 'stop')}
+      scrollRef={scroller}
+      footer={<Button {...button} busy={busy} onPress={() => submit(showErrors)} />}>
+      <FormField
+        control={control}
+        name="customerName"
+        label="Customer name"
+        icon="account-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('site')}
+      />
+      <FormField
+        control={control}
+        name="site"
+        label="Site address"
+        icon="map-marker-outline"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <Section title="Services">
+        <Controller
+          control={control}
+          name="services"
+          render={({ field, fieldState }) => (
+            <ChooseMany
+              label="Services"
+              options={SERVICES}
+              nameOf={service => STOP_NAMES[service]}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      </Section>
+      <Section title="Surfaces">
+        <Controller
+          control={control}
+          name="surfaces"
+          render={({ field }) => (
+            <ChooseMany
+              label="Surfaces"
+              options={SURFACES}
+              nameOf={capitalize}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+      <Controller
+        control={control}
+        name="templateId"
+        render={({ field }) => (
+          <TemplateChoice templates={templates} value={field.value} onChange={field.onChange} />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export const JobForm = (props: Props) => {
+  const templates = useTemplates();
+  return templates.data ? (
+    <Form {...props} templates={templates.data} />
+  ) : (
+    <Screen title={props.title}>
+      <Waiting query={templates} />
+    </Screen>
+  );
+};
