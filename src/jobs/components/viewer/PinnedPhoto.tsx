@@ -18,7 +18,7 @@ export interface PinEditing {
   newSpot: Spot | null;
   onTapSpot: (spot: Spot) => void;
   /** Rejects when the pin stays where it was. */
-  onMovePin: (pinId: string, spot: Spot) => Promise<unknown>;
+  onMovePin: (pin: NumberedPin, to: Spot) => Promise<unknown>;
 }
 
 interface Props {
@@ -54,16 +54,18 @@ export const PinnedPhoto = ({ uri, label, lens, pins, onOpenPin, editing }: Prop
   const spots = useSharedValue(saved);
   useEffect(() => spots.set(saved), [spots, saved]);
 
+  const onDropPin = (pinId: string, spot: Spot) => {
+    const pin = pins.find(({ id }) => id === pinId);
+    if (pin) editing?.onMovePin(pin, spot).catch(() => spots.set(saved));
+  };
+
   const canEdit = editing && !unreadable;
   const { gesture, grip } = usePhotoGestures({
     stage,
     zoom,
     spots,
     onTapPin: onOpenPin,
-    ...(canEdit && {
-      onTapSpot: editing.onTapSpot,
-      onDropPin: (pinId, spot) => void editing.onMovePin(pinId, spot).catch(() => spots.set(saved)),
-    }),
+    ...(canEdit && { onTapSpot: editing.onTapSpot, onDropPin }),
   });
 
   const placed = useAnimatedStyle(() => {
