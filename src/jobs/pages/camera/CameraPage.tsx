@@ -42,7 +42,8 @@ export const CameraPage = withJob(({ job, route, navigation }: JobPageProps<'Cam
             ? undefined
             : { title: 'No access', icon: 'cancel', onPress: () => setGivingReason(true) }
         }
-        onTaken={photo => navigation.replace('Photo', { jobId, photoId: photo.id })}
+        // Back to the Photo page that asked for a close-up or a retake, or else in this page's place.
+        onTaken={photo => navigation.popTo('Photo', { jobId, photoId: photo.id })}
         onClose={navigation.goBack}
       />
       {givingReason && (

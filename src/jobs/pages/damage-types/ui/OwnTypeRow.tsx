@@ -27,7 +27,11 @@ export const OwnTypeRow = ({ type, jobsUsing }: { type: DamageType; jobsUsing: n
         jobsUsing > 0 ? (
           <Chip label="In use" icon="lock" />
         ) : (
-          <IconButton icon="trash-can-outline" label={`Delete ${type.label}`} onPress={askAndDelete} />
+          <IconButton
+            icon="trash-can-outline"
+            label={`Delete ${type.label}`}
+            onPress={askAndDelete}
+          />
         )
       }
     />

@@ -30,7 +30,8 @@ export const HoldToTalk = ({ dictate }: { dictate: () => Dictation }) => {
     current.current = dictation;
     setListening(true);
     try {
-      if (!(await dictation.words)) toast('warning', 'Nothing was heard. Hold the button as you talk.');
+      if (!(await dictation.words))
+        toast('warning', 'Nothing was heard. Hold the button as you talk.');
     } catch (error) {
       toast('error', messageOf(error));
       void recheck();
@@ -60,7 +61,11 @@ export const HoldToTalk = ({ dictate }: { dictate: () => Dictation }) => {
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={listening ? stop : start}
           className={`min-h-16 flex-row items-center justify-center gap-2 rounded-xl px-4 py-1 ${listening ? 'bg-pin' : 'bg-accent'}`}>
-          <Icon name={listening ? 'waveform' : 'microphone'} size={24} tone={listening ? 'white' : 'header'} />
+          <Icon
+            name={listening ? 'waveform' : 'microphone'}
+            size={24}
+            tone={listening ? 'white' : 'header'}
+          />
           <Text variant="strong" tone={listening ? 'white' : 'header'} className="shrink">
             {listening ? 'Listening…' : 'Hold to talk'}
           </Text>

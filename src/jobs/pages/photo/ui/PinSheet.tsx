@@ -84,8 +84,20 @@ export const PinSheet = ({ jobId, photo, pin, onClose }: Props) => {
       </View>
       <HoldToTalk dictate={draft.dictate} />
       <SideBySide>
-        <Button title="Change type" icon="swap-horizontal" variant="outline" size="md" onPress={() => setChangingType(true)} />
-        <Button title="Delete pin" icon="trash-can-outline" variant="danger" size="md" onPress={closeAndDelete} />
+        <Button
+          title="Change type"
+          icon="swap-horizontal"
+          variant="outline"
+          size="md"
+          onPress={() => setChangingType(true)}
+        />
+        <Button
+          title="Delete pin"
+          icon="trash-can-outline"
+          variant="danger"
+          size="md"
+          onPress={closeAndDelete}
+        />
       </SideBySide>
     </Sheet>
   );

@@ -1,6 +1,15 @@
 import { useState, type ComponentProps } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Button, Chip, IconTile, Placeholder, Row, SearchField, Sheet, Waiting } from '@/components';
+import {
+  Button,
+  Chip,
+  IconTile,
+  Placeholder,
+  Row,
+  SearchField,
+  Sheet,
+  Waiting,
+} from '@/components';
 import { countOf, tidy } from '@/helpers/text.helper';
 import type { DamageType } from '@/storage';
 import { NewTypeSheet } from '../../../components/NewTypeSheet';
@@ -44,7 +53,13 @@ export const TypePicker = ({ crop, currentId, onPick, onClose }: Props) => {
         />
       }
       footer={
-        <Button title="Add type" icon="plus" variant="outline" size="md" onPress={() => setAdding(true)} />
+        <Button
+          title="Add type"
+          icon="plus"
+          variant="outline"
+          size="md"
+          onPress={() => setAdding(true)}
+        />
       }>
       {listed.map(type => (
         <Row
