@@ -42,7 +42,10 @@ export const RootStack = ({ first }: Props) => {
   const { isTablet } = useLayout();
   const { page } = usePalette();
   const tab = open[0]?.name;
-  const isFullScreen = FULL_SCREEN_PAGES.some(name => name === open.at(-1)?.name);
+  // A page opened from signing must not show the customer other jobs either.
+  const isFullScreen =
+    FULL_SCREEN_PAGES.some(name => name === open.at(-1)?.name) ||
+    open.some(({ name }) => name === 'Signing');
 
   return (
     <NavigationContainer

@@ -50,3 +50,10 @@ export const updateTemplate = (
     const others = templates.filter(other => other !== template);
     return templates.map(one => (one === template ? { ...one, ...change(one, others) } : one));
   });
+
+/** The way out when the templates cannot be read. The damaged files are kept. */
+export const restartTemplates = async (workspace: Workspace): Promise<Templates> => {
+  const document = templatesDocument(workspace);
+  await document.read().catch(() => document.setAside());
+  return updateTemplates(workspace, templates => templates);
+};

@@ -1,3 +1,62 @@
-import { TabPage } from '@/components';
+import { useState } from 'react';
+import { Button, Chip, Row, TabPage } from '@/components';
+import { countOf } from '@/helpers/text.helper';
+import { useOpenItem, useOpenPages } from '@/hooks';
+import { createTemplate } from '../../actions/edit-templates.action';
+import { LegalNotice } from '../../components/LegalNotice';
+import { WaitingForTemplates } from '../../components/WaitingForTemplates';
+import { tallyClauses } from '../../helpers/template.helper';
+import { useTemplates } from '../../hooks/useTemplates';
+import { TemplateNameSheet } from './ui/TemplateNameSheet';
 
-export const TemplatesPage = () => <TabPage title="Templates" icon="clipboard-text-outline" />;
+export const TemplatesPage = () => {
+  const query = useTemplates();
+  const templates = query.data;
+  const [naming, setNaming] = useState(false);
+  const openPages = useOpenPages();
+  const openItem = useOpenItem();
+  const open = (templateId: string) => openPages({ name: 'Template', params: { templateId } });
+
+  return (
+    <TabPage
+      title="Templates"
+      icon="file-document-edit-outline"
+      tally={templates && countOf(templates.length, 'template')}>
+      {templates ? (
+        <>
+          {templates.map(({ id, name, clauses }, index) => (
+            <Row
+              key={id}
+              icon="file-sign"
+              title={name}
+              subtitle={tallyClauses(clauses)}
+              highlighted={openItem?.name === 'Template' && openItem.params.templateId === id}
+              trailing={index === 0 ? <Chip label="Default" tone="success" /> : undefined}
+              onPress={() => open(id)}
+            />
+          ))}
+          <Button
+            title="New template"
+            icon="plus"
+            variant="outline"
+            onPress={() => setNaming(true)}
+          />
+          <LegalNotice />
+          {naming && (
+            <TemplateNameSheet
+              title="New template"
+              button="Create template"
+              hint="It starts with the thirteen standard clauses."
+              others={templates}
+              save={(workspace, name) => createTemplate(workspace, { name })}
+              onSaved={open}
+              onClose={() => setNaming(false)}
+            />
+          )}
+        </>
+      ) : (
+        <WaitingForTemplates query={query} />
+      )}
+    </TabPage>
+  );
+};
