@@ -1,8 +1,11 @@
+import { formatBearing } from '@/helpers/units.helper';
+
 const ON_TARGET_DEG = 3;
 const POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
-export const compassPoint = (degrees: number): string =>
-  POINTS[Math.round(degrees / 45) % POINTS.length] ?? '';
+/** `100° E` */
+export const formatHeading = (degrees: number): string =>
+  `${formatBearing(degrees)} ${POINTS[Math.round(degrees / 45) % POINTS.length]}`;
 
 /** From −180 to under 180 degrees: positive when the lens points to the right of the target. */
 export const bearingDifference = (current: number, target: number): number =>
@@ -18,5 +21,16 @@ export const turnToward = (current: number, target: number) => {
     side: difference > 0 ? ('left' as const) : ('right' as const),
     // 3.2° must not read as the 3° that is on target.
     degrees: Math.max(ON_TARGET_DEG + 1, Math.round(off)),
+  };
+};
+
+/** Tells, for each heading in turn, whether it is an arrival. A hand that shakes makes only one. */
+export const arrivalsAt = (target: number) => {
+  let away = true;
+  return (current: number): boolean => {
+    const turn = turnToward(current, target);
+    const arrives = away && !turn;
+    away = turn !== null && (away || turn.degrees > 2 * ON_TARGET_DEG);
+    return arrives;
   };
 };

@@ -1,5 +1,6 @@
 import type { Job, Photo } from '@/storage';
-import { afterPhotoOf, beforePhotos } from './job.helper';
+import { subjectOf } from './band.helper';
+import { afterPhotoOf, beforePhotos, photosOfStop } from './job.helper';
 
 export interface Pair {
   before: Photo;
@@ -19,4 +20,10 @@ export const unpairedPhotos = (job: Job, pastId?: string): Photo[] => {
   return photos
     .slice(photos.findIndex(({ id }) => id === pastId) + 1)
     .filter(({ id }) => !afterPhotoOf(job, id));
+};
+
+/** `Front` for a stop's overview, then `Front close-up 1`. */
+export const viewName = (job: Job, before: Photo): string => {
+  const place = photosOfStop(job, before.stopId ?? '').indexOf(before);
+  return place > 0 ? `${subjectOf(job, before)} close-up ${place}` : subjectOf(job, before);
 };

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Icon, Text, type IconName, type Tone } from '@/components';
 import { formatAccuracy, formatBearing, formatBytes, NO_FIX } from '@/helpers/units.helper';
 import { useSettings } from '@/profile/ui';
-import { compassPoint } from '../../helpers/bearing.helper';
+import { formatHeading } from '../../helpers/bearing.helper';
 import { useHeading } from '../../hooks/useHeading';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useLowStorage } from '../../hooks/useLowStorage';
@@ -33,11 +33,10 @@ const Accuracy = () => {
 
 const Bearing = () => {
   const heading = useHeading();
-  const degrees = formatBearing(heading);
   return heading === null ? (
-    <Readout icon="compass-off-outline" tone="gold" text={degrees} />
+    <Readout icon="compass-off-outline" tone="gold" text={formatBearing(null)} />
   ) : (
-    <Readout icon="compass-outline" tone="white" text={`${degrees} ${compassPoint(heading)}`} />
+    <Readout icon="compass-outline" tone="white" text={formatHeading(heading)} />
   );
 };
 

@@ -1,3 +1,123 @@
-import { Screen } from '@/components';
+import { View } from 'react-native';
+import { WATERMARK } from '@/billing';
+import { useHasPlan } from '@/billing/ui';
+import { ask, Button, ChooseOne, IconButton, Row, Screen, Text } from '@/components';
+import { useAction } from '@/hooks';
+import { changeSettings } from '@/profile';
+import { useSettings } from '@/profile/ui';
+import { deletePhoto } from '../../actions/delete-photo.action';
+import { sharePair } from '../../actions/share-pair.action';
+import { withJob, type JobPageProps } from '../../components/withJob';
+import { pairsOf, unpairedPhotos, viewName } from '../../helpers/pair.helper';
+import { PairPreview } from './ui/PairPreview';
 
-export const PairPage = () => <Screen title="Pair" />;
+const LAYOUT_NAMES = { side: 'Side by side', stacked: 'Stacked' };
+
+const PairChoices = () => {
+  const { pairLayout, pairRatio } = useSettings();
+  const change = useAction(changeSettings);
+  return (
+    <View className="flex-row flex-wrap justify-center gap-x-6 gap-y-2">
+      <ChooseOne
+        label="Layout"
+        options={['side', 'stacked'] as const}
+        nameOf={layout => LAYOUT_NAMES[layout]}
+        value={pairLayout}
+        onChange={layout => change.mutate({ pairLayout: layout })}
+      />
+      <ChooseOne
+        label="Ratio"
+        options={['1:1', '4:5'] as const}
+        nameOf={ratio => (ratio === '1:1' ? 'Square 1:1' : 'Portrait 4:5')}
+        value={pairRatio}
+        onChange={ratio => change.mutate({ pairRatio: ratio })}
+      />
+    </View>
+  );
+};
+
+export const PairPage = withJob(({ job, route, navigation }: JobPageProps<'Pair'>) => {
+  const { jobId, beforeId } = route.params;
+  const hasPlan = useHasPlan();
+  const share = useAction(sharePair);
+  const remove = useAction(deletePhoto);
+  const pair = pairsOf(job).find(({ before }) => before.id === beforeId);
+  // Only between deleting the after shot and leaving.
+  if (!pair) return <Screen title="Before and after" />;
+
+  const name = viewName(job, pair.before);
+  const [next] = unpairedPhotos(job, beforeId);
+  const shoot = (id: string) => navigation.replace('AfterCamera', { jobId, beforeId: id });
+
+  const askToDelete = async () => {
+    const sure = await ask({
+      title: 'Delete this after shot?',
+      message: 'The before photo stays, and you can shoot its match again.',
+      yes: 'Delete after shot',
+      danger: true,
+    });
+    if (sure) remove.mutate({ jobId, photoId: pair.after.id }, { onSuccess: navigation.goBack });
+  };
+
+  const footer = (
+    <>
+      <View className="flex-row gap-2">
+        <Button
+          title="Retake"
+          icon="camera-retake-outline"
+          variant="outline"
+          size="md"
+          className="flex-1"
+          onPress={() => shoot(beforeId)}
+        />
+        <Button
+          title="Share"
+          icon="share-variant"
+          variant="outline"
+          size="md"
+          className="flex-1"
+          busy={share.isPending}
+          onPress={() => share.mutate({ jobId, beforeId })}
+        />
+      </View>
+      {next ? (
+        <Button
+          title={`Shoot after: ${viewName(job, next)}`}
+          icon="camera"
+          onPress={() => shoot(next.id)}
+        />
+      ) : (
+        <Button title="Done" icon="check" onPress={navigation.goBack} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={name}
+      subtitle="Before and after"
+      trailing={
+        <IconButton
+          variant="glass"
+          icon="trash-can-outline"
+          label="Delete after shot"
+          onPress={askToDelete}
+        />
+      }
+      footer={footer}>
+      <PairPreview jobId={jobId} pair={pair} name={name} />
+      <PairChoices />
+      <Text variant="caption" tone="muted" className="text-center">
+        No coordinates or address are added to this image.
+      </Text>
+      {!hasPlan && (
+        <Row
+          icon="star-outline"
+          title="See plans"
+          subtitle={`A plan removes the “${WATERMARK}” mark.`}
+          onPress={() => navigation.navigate('Plans')}
+        />
+      )}
+    </Screen>
+  );
+});
