@@ -1,3 +1,4 @@
+import { finishTransfers } from '@/backup';
 import { followPlan } from '@/billing';
 import type { Services } from '@/interfaces';
 import { finishDeletions, resumeStamping } from '@/jobs';
@@ -8,6 +9,7 @@ import { openWorkspace, type Workspace } from '@/storage';
 export const launch = async (services: Services, tell: Workspace['tell']): Promise<Workspace> => {
   const workspace = await openWorkspace(services, tell);
   await Promise.all([loadSettings(workspace), finishDeletions(workspace)]);
+  await finishTransfers(workspace);
   followPlan(workspace);
   resumeStamping(workspace);
   return workspace;

@@ -39,12 +39,6 @@ export const openWorkspace = async (
   const { files } = services;
   const { current, others } = await findDataFolders(files);
   await files.makeFolder(dataFolderOf(current));
-  if (others.some(n => n > current)) {
-    tell({
-      title: 'The restore did not finish',
-      message: 'The app closed part of the way through. Your jobs are as they were before it.',
-    });
-  }
   // What is not removed now is found again at the next launch.
   const cleared = Promise.allSettled(others.map(n => removeDataFolder(files, n)));
   const stops: (() => unknown)[] = [() => cleared];

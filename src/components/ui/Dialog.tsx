@@ -26,14 +26,15 @@ interface Asked extends Question {
 const useQuestions = create<Asked[]>(() => []);
 let askedSoFar = 0;
 
-/** Asks in the app's own dialog. Questions wait their turn. */
-export const ask = (question: Question): Promise<boolean> =>
+/** Asks in the app's own dialog. Questions wait their turn. Aborting withdraws one, as a no. */
+export const ask = (question: Question, signal?: AbortSignal): Promise<boolean> =>
   new Promise(resolve => {
     const key = askedSoFar++;
     const answer = (yes: boolean) => {
       useQuestions.setState(waiting => waiting.filter(asked => asked.key !== key), true);
       resolve(yes);
     };
+    signal?.addEventListener('abort', () => answer(false));
     useQuestions.setState(waiting => [...waiting, { ...question, key, answer }], true);
   });
 

@@ -1,0 +1,1 @@
+export { BackupReminder } from './components/BackupReminder';
