@@ -1,5 +1,7 @@
 import { finishTransfers } from '@/backup';
 import { followPlan } from '@/billing';
+// Not through the index, which would load the PDF library before the first screen.
+import { clearOldRuns } from '@/exports/api/runs.api';
 import type { Services } from '@/interfaces';
 import { finishDeletions, resumeStamping } from '@/jobs';
 import { loadSettings } from '@/profile';
@@ -12,5 +14,6 @@ export const launch = async (services: Services, tell: Workspace['tell']): Promi
   await finishTransfers(workspace);
   followPlan(workspace);
   resumeStamping(workspace);
+  clearOldRuns(workspace);
   return workspace;
 };
