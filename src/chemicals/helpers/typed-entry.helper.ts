@@ -117,7 +117,6 @@ export const typedEntrySchema = (settings: Settings, now: Moment, saved?: Chemic
     }),
   });
 };
-export type TypedEntrySchema = ReturnType<typeof typedEntrySchema>;
 
 /** `1:4`, product first. Four decimals hold a third of a part closely enough. */
 export const ratioOf = (parts: { partsProduct: number; partsWater: number }): string =>

@@ -1,0 +1,84 @@
+import { useController, useWatch } from 'react-hook-form';
+import { Platform, View } from 'react-native';
+import { ChooseOne, FormField, SideBySide, Text, ToggleRow } from '@/components';
+import { METHODS, SURFACES, type Surface } from '@/constants/trade';
+import { capitalize, dotted, fold } from '@/helpers/text.helper';
+import { dayOf } from '@/helpers/time.helper';
+import { useSettings } from '@/profile/ui';
+import { spellDay } from '../../../helpers/calendar.helper';
+import { METHOD_NAMES } from '../../../helpers/measures.helper';
+import type { EntryForm } from '../../../hooks/useEntryForm';
+
+/** Digits with a point and a minus, which the number pads of iOS lack. */
+const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+export const ApplicationFields = ({
+  form,
+  schema,
+  now,
+  surfaces,
+}: EntryForm & { surfaces: Surface[] }) => {
+  const { control } = form;
+  const { tempUnit } = useSettings();
+  const [surface, date] = useWatch({ control, name: ['surface', 'date'] });
+  const method = useController({ control, name: 'method' }).field;
+  const rinsed = useController({ control, name: 'rinsed' }).field;
+  const at = schema.shape.date.safeParse(date).data;
+
+  return (
+    <>
+      <FormField control={control} name="surface" label="Surface" placeholder="Choose or type" />
+      <ChooseOne
+        label="Common choices"
+        options={(surfaces.length > 0 ? surfaces : SURFACES).map(capitalize)}
+        value={capitalize(fold(surface))}
+        onChange={chosen =>
+          form.setValue('surface', chosen, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      <View className="gap-1">
+        <Text variant="label">Method</Text>
+        <ChooseOne
+          label="Method"
+          options={METHODS}
+          nameOf={name => METHOD_NAMES[name]}
+          value={method.value}
+          onChange={method.onChange}
+        />
+      </View>
+      <SideBySide>
+        <FormField
+          control={control}
+          name="dwell"
+          label="Dwell time"
+          inputMode="numeric"
+          trailing={<Text tone="muted">min</Text>}
+        />
+        <FormField
+          control={control}
+          name="airTemp"
+          label="Air temperature"
+          placeholder="Optional"
+          keyboardType={SIGNED_KEYPAD}
+          trailing={<Text tone="muted">°{tempUnit}</Text>}
+        />
+      </SideBySide>
+      <ToggleRow
+        kind="switch"
+        icon="water-check-outline"
+        title="Rinsed"
+        checked={rinsed.value}
+        onChange={rinsed.onChange}
+      />
+      <FormField
+        control={control}
+        name="date"
+        label="Date"
+        icon="calendar-outline"
+        keyboardType={SIGNED_KEYPAD}
+        autoCorrect={false}
+        hint={at && dotted(spellDay(dayOf(at)), dayOf(at) > dayOf(now) && 'in the future')}
+      />
+    </>
+  );
+};
