@@ -1,4 +1,6 @@
-import { finishStamps, readJob, takePhoto } from '@/jobs';
+import { existsSync, readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { finishStamps, jobFile, readJob, takePhoto } from '@/jobs';
 import type { Shot } from '@/jobs/helpers/shot.helper';
 import { compassOf } from '@/jobs/store/compass.store';
 import { locationOf } from '@/jobs/store/location.store';
@@ -78,3 +80,14 @@ export const shootMissingStops = async (
   }
   return readJob(app.workspace, job.id);
 };
+
+/** Where a file that a job names lies on this machine, to read or damage it behind the app. */
+export const onDisk = ({ workspace, services }: TestApp, job: { id: string }, path: string) =>
+  fileURLToPath(services.files.uri(jobFile(workspace, job.id, path)));
+
+/** Every original, hash file and handover copy in the job's folder, whether on record or not. */
+export const photoFiles = (app: TestApp, job: { id: string }) =>
+  ['originals', 'stamped']
+    .filter(folder => existsSync(onDisk(app, job, folder)))
+    .flatMap(folder => readdirSync(onDisk(app, job, folder)).map(name => `${folder}/${name}`))
+    .sort();
