@@ -42,7 +42,33 @@ export const openJob = async (page: Page, customer = 'Alder residence') => {
       .getByRole('heading', { name: /^(Walk-around|Waiver)/ })
       .first()
       .waitFor();
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await goBack(page);
   }
   await expect(page.getByRole('button', { name: 'Chemical log' })).toBeVisible();
+};
+
+/** Marks each of `stops` as no access, which resolves them without opening the camera. */
+export const skipStops = async (
+  page: Page,
+  stops = ['Front', 'Right', 'Back', 'Left', 'House wash', 'Gutters']
+) => {
+  for (const stop of stops) await markNoAccess(page, stop);
+};
+
+const getBackButton = (page: Page) => page.getByRole('button', { name: 'Back', exact: true });
+
+export const goBack = (page: Page) => getBackButton(page).click();
+
+/** Pops the stack until the Jobs tab shows. Phone layout only. */
+export const backToJobs = async (page: Page) => {
+  const tab = page.getByRole('tab', { name: 'Jobs' });
+  while (!(await tab.isVisible())) {
+    await goBack(page);
+    await tab.or(getBackButton(page)).waitFor();
+  }
+};
+
+export const chooseFromMenu = async (page: Page, name: string) => {
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name }).click();
 };
