@@ -7,7 +7,7 @@ import { useSettings } from '@/profile/ui';
 import { overdueJobs } from '../helpers/reminder.helper';
 
 /** Draws nothing until a locked job has gone a week without a backup. */
-export const BackupReminder = ({ className }: { className?: string }) => {
+export const BackupReminder = () => {
   const { clock } = useWorkspace().services;
   const { lastBackupAt } = useSettings();
   const openPages = useOpenPages();
@@ -18,7 +18,6 @@ export const BackupReminder = ({ className }: { className?: string }) => {
         icon="backup-restore"
         title="Time for a backup"
         subtitle={`${countOf(count, 'locked job is', 'locked jobs are')} only on this phone`}
-        className={className}
         onPress={() => openPages({ name: 'Backup' })}
       />
     )

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { BackupReminder } from '@/backup/ui';
 import {
   Banner,
   Button,
@@ -51,6 +52,7 @@ export const JobsPage = () => {
           value={typed}
           onChangeText={setTyped}
         />
+        {!typed && <BackupReminder />}
         {load.error && (
           <Banner tone="danger" title="Older jobs didn’t load" message={load.error.message}>
             <Button title="Try again" variant="quiet" size="sm" onPress={() => load.refetch()} />
