@@ -46,3 +46,22 @@ body,
 #app:empty {
   background: #0b1f36 url('/favicon.svg') center / 96px no-repeat;
 }
+
+.sample-progress {
+  flex: 1;
+  align-content: center;
+  padding: 24px;
+  background: #0b1f36;
+  color: #fff;
+  font: 16px/1.5 Inter-Regular;
+  text-align: center;
+}
+
+.sample-progress h1 {
+  font: 22px/1.3 Inter-Bold;
+}
+
+.sample-progress progress {
+  width: 240px;
+  accent-color: #8eb021;
+}

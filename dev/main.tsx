@@ -10,13 +10,23 @@ const root = createRoot(
 
 const start = async () => {
   // Imported only now, because the stand-ins reach for storage as they load.
-  const [{ App }, { services }] = await Promise.all([
+  const [{ App }, { services }, { loadSamplesIfRequested }] = await Promise.all([
     import('../App'),
     import('./services'),
+    import('./sample/load'),
     loadFonts(),
     // With this loaded too, the app needs no network from its first frame on.
     import('./stand-ins/graphics').then(({ graphicsReady }) => graphicsReady),
   ]);
+  await loadSamplesIfRequested(services, fraction =>
+    root.render(
+      <main className="sample-progress">
+        <h1>Making sample jobs</h1>
+        <p>Each photo is shot, hashed and stamped by the app itself.</p>
+        <progress aria-label="Making sample jobs" value={fraction} />
+      </main>
+    )
+  );
   root.render(<App services={services} />);
 };
 

@@ -1,4 +1,5 @@
 import { resetToFreshInstall } from '../reset';
+import { requestSamples } from '../sample/request';
 import { Icon } from './parts';
 import { CameraSection, PositionSection, VoiceSection } from './SensorSections';
 import { SharedSection, StorageSection, StoreSection } from './SystemSections';
@@ -13,6 +14,10 @@ export const Panel = () => (
       </p>
     </header>
     <div className="actions">
+      <button className="button" onClick={requestSamples}>
+        <Icon name="home-plus-outline" />
+        Load sample jobs
+      </button>
       <button className="button" onClick={resetToFreshInstall}>
         <Icon name="restore" />
         Reset to fresh install
