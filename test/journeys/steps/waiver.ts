@@ -2,7 +2,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { INITIALS, SIGNATURE } from '../../support/ink';
 import { takePhoto } from './camera';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const getButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true });
 
 export const clauseCard = (page: Page, title: string) =>
   page.getByRole('group', { name: title, exact: true });
@@ -32,20 +33,21 @@ export const draw = async (pad: Locator, strokes: number[][]) => {
 
 /** Two taps, from a page whose main button is "Open waiver" to the customer's page. */
 export const startSigning = async (page: Page) => {
-  await button(page, 'Open waiver').click();
-  await button(page, 'Start signing').click();
-  await expect(button(page, 'Hold to exit')).toBeVisible();
+  await getButton(page, 'Open waiver').click();
+  await getButton(page, 'Start signing').click();
+  await expect(getButton(page, 'Hold to exit')).toBeVisible();
 };
 
 /** On the customer's page, everything but the tap on "Sign". */
 export const fillWaiver = async (page: Page, name = 'Sample Signer') => {
   await draw(initialsPads(page).first(), INITIALS.strokes);
-  const unused = button(page, 'Use my initials');
-  for (let left = (await initialsPads(page).count()) - 1; left > 0; left--) {
-    await expect(unused).toHaveCount(left);
-    await unused.first().click();
+  const applyButtons = getButton(page, 'Use my initials');
+  const clauseCount = await initialsPads(page).count();
+  for (let remainingCount = clauseCount - 1; remainingCount > 0; remainingCount--) {
+    await expect(applyButtons).toHaveCount(remainingCount);
+    await applyButtons.first().click();
   }
-  await expect(unused).toHaveCount(0);
+  await expect(applyButtons).toHaveCount(0);
   await page.getByRole('checkbox', { name: 'I have seen the pre-wash photos' }).click();
   await page.getByRole('textbox', { name: 'Full name' }).fill(name);
   await draw(signaturePad(page), SIGNATURE.strokes);
@@ -53,9 +55,9 @@ export const fillWaiver = async (page: Page, name = 'Sample Signer') => {
 
 /** From the customer's page to the Waiver page. */
 export const holdToExit = async (page: Page) => {
-  await button(page, 'Hold to exit').hover();
+  await getButton(page, 'Hold to exit').hover();
   await page.mouse.down();
-  await expect(button(page, 'Hold to exit')).toBeHidden();
+  await expect(getButton(page, 'Hold to exit')).toBeHidden();
   await page.mouse.up();
 };
 
@@ -63,25 +65,25 @@ export const holdToExit = async (page: Page) => {
 export const signWaiver = async (page: Page, name?: string) => {
   await startSigning(page);
   await fillWaiver(page, name);
-  await button(page, 'Sign').click();
+  await getButton(page, 'Sign').click();
   await expect(page.getByRole('heading', { name: 'Signed. Thank you.' })).toBeVisible();
   await holdToExit(page);
 };
 
 /** From a page whose main button is "Open waiver" to the Waiver page of a job locked as absent. */
 export const recordAbsence = async (page: Page, reason = 'No answer at the door') => {
-  await button(page, 'Open waiver').click();
-  await button(page, 'Customer absent').click();
+  await getButton(page, 'Open waiver').click();
+  await getButton(page, 'Customer absent').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
-  await button(page, 'Photograph the notice').click();
+  await getButton(page, 'Photograph the notice').click();
   await takePhoto(page);
-  await button(page, 'Record absence').click();
-  await button(page, 'Lock as not signed').click();
-  await expect(button(page, 'Send the customer a copy')).toBeVisible();
+  await getButton(page, 'Record absence').click();
+  await getButton(page, 'Lock as not signed').click();
+  await expect(getButton(page, 'Send the customer a copy')).toBeVisible();
 };
 
 /** From a locked job's Waiver page to its Job page. */
 export const backToJob = async (page: Page) => {
-  await button(page, 'Go to the job').click();
+  await getButton(page, 'Go to the job').click();
   await expect(page.getByRole('button', { name: 'Chemical log' })).toBeVisible();
 };
