@@ -21,7 +21,7 @@ export type Drawing<Name extends DrawingName> = (
   easel: Easel,
   input: Drawings[Name]['input'],
   sources: SkData[]
-) => { outputs: Output[]; result: Drawings[Name]['result'] };
+) => { outputs: (Output | Uint8Array)[]; result: Drawings[Name]['result'] };
 
 export const asJpeg = (image: SkImage, quality: number): Output => {
   'worklet';

@@ -29,7 +29,7 @@ export const runDrawing = <Name extends DrawingName, File>(
   studio: Studio,
   order: Order<Name, SkData>,
   encode: (output: Output) => File | null
-): Drawn<Name, File> => {
+): Drawn<Name, File | Uint8Array> => {
   'worklet';
   const kept: { dispose(): void }[] = [];
   const easel: Easel = {
@@ -42,7 +42,7 @@ export const runDrawing = <Name extends DrawingName, File>(
   try {
     const { outputs, result } = DRAWINGS[order.name](easel, order.input, order.sources);
     const files = outputs.map(output => {
-      const file = encode(output);
+      const file = 'image' in output ? encode(output) : output;
       if (!file) throw new Error('The picture could not be saved.');
       return file;
     });

@@ -1,3 +1,4 @@
+import { decodePDFRawStream, PDFContext } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { drawFiles } from '../../test/support/drawing';
 import { makeJpeg } from '../../test/support/jpeg';
@@ -47,7 +48,9 @@ describe('ink', () => {
 describe('textRun', () => {
   const run = async text => {
     const { result, written } = await drawFiles('textRun', { text, fontSize: 80, bold: false });
-    return { ...result, letters: (await readPixels(written[0])).find(isLight) };
+    const stream = PDFContext.create().stream(written[0], { Filter: 'RunLengthDecode' });
+    const mask = sharp(decodePDFRawStream(stream).decode(), { raw: { ...result, channels: 1 } });
+    return { ...result, letters: (await readPixels(await mask.png().toBuffer())).find(isLight) };
   };
 
   test('letters stand on the reported baseline', async () => {

@@ -68,7 +68,14 @@ test.each(Object.keys(INPUTS))('%s draws the same bytes as a worklet', async nam
     compile(require.resolve('./run-drawing')).runDrawing,
     'runDrawing'
   );
-  expect(asWorklet(studio, order, encode)).toEqual(runDrawing(studio, order, encode));
+  // The worklet's realm has its own Uint8Array constructor, which toEqual would compare.
+  const normalizeOutput = ({ files, result }) => ({
+    files: files.map(file => Buffer.from(file)),
+    result,
+  });
+  expect(normalizeOutput(asWorklet(studio, order, encode))).toEqual(
+    normalizeOutput(runDrawing(studio, order, encode))
+  );
 });
 
 test.each([

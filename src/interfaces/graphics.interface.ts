@@ -41,10 +41,10 @@ export interface Drawings {
   };
   /** Dark ink on white. */
   ink: { from: []; to: [png: string]; input: Ink; result: Size };
-  /** One line in the device's fonts, white on black, to serve as a mask. Sizes are pixels. */
+  /** One line in the device's fonts: an 8-bit opacity mask, PackBits-encoded. Sizes are pixels. */
   textRun: {
     from: [];
-    to: [jpeg: string];
+    to: [mask: string];
     input: { text: string; fontSize: number; bold: boolean };
     result: Size & { baseline: number };
   };

@@ -13,6 +13,7 @@ import {
   type Studio,
 } from '@/graphics';
 import type { DrawingName } from '@/interfaces';
+import { toBase64 } from '../files/base64';
 import { absolutePath, fileUri } from '../files/paths';
 
 /** Skia makes the base64 and the file library undoes it: JavaScript only carries the string. */
@@ -26,7 +27,7 @@ const drawToBase64 = <Name extends DrawingName>(studio: Studio, order: Order<Nam
 /** Made by the first drawing, so that a launch pays for neither. */
 let backstage: { studio: Studio; runtime: WorkletRuntime } | undefined;
 
-export const graphics = createGraphicsService<SkData, string>({
+export const graphics = createGraphicsService<SkData, string | Uint8Array>({
   read: async path => {
     // For a file that is not there, fromURI never settles.
     if (!(await exists(absolutePath(path)))) throw new Error('The picture’s file is missing.');
@@ -44,5 +45,6 @@ export const graphics = createGraphicsService<SkData, string>({
       order.sources.forEach(source => source.dispose());
     }
   },
-  write: (path, base64) => writeFile(absolutePath(path), base64, 'base64'),
+  write: (path, file) =>
+    writeFile(absolutePath(path), typeof file === 'string' ? file : toBase64(file), 'base64'),
 });

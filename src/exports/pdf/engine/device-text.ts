@@ -1,9 +1,10 @@
 import type { GraphicsService, Size } from '@/interfaces';
 import type { TextStyle } from './pdf.interface';
 
-/** A picture of a run, white on black, with its measures in points. */
+/** The soft mask of a text run. `width`, `height` and `baseline` are in points. */
 export interface Mask extends Size {
   path: string;
+  pixelSize: Size;
   baseline: number;
 }
 
@@ -17,7 +18,7 @@ const resolutionFor = (size: number) => (size <= 12 ? 48 : 128);
  * with a guess; once the noted runs are drawn, the layout is done again with their true sizes.
  */
 export const createDeviceText = (graphics: GraphicsService, folder: string) => {
-  const drawn = new Map<string, Mask>();
+  const drawn = new Map<string, Omit<Mask, 'pixelSize'>>();
   const noted = new Map<string, { text: string; fontSize: number; bold: boolean }>();
 
   const maskOf: MaskOf = (text, { size, weight = 'regular' }) => {
@@ -26,11 +27,13 @@ export const createDeviceText = (graphics: GraphicsService, folder: string) => {
     const mask = drawn.get(key);
     if (!mask) {
       noted.set(key, input);
-      return { path: '', width: text.length * size, height: size, baseline: size };
+      const estimate = { width: text.length * size, height: size };
+      return { ...estimate, baseline: size, path: '', pixelSize: estimate };
     }
     const scale = size / input.fontSize;
     return {
       path: mask.path,
+      pixelSize: mask,
       width: mask.width * scale,
       height: mask.height * scale,
       baseline: mask.baseline * scale,
@@ -40,7 +43,7 @@ export const createDeviceText = (graphics: GraphicsService, folder: string) => {
   const drawNoted = async (beforeEach: () => void) => {
     for (const [key, input] of noted) {
       beforeEach();
-      const path = `${folder}/${drawn.size}.jpg`;
+      const path = `${folder}/${drawn.size}.mask`;
       drawn.set(key, {
         path,
         ...(await graphics.draw('textRun', { from: [], to: [path], input })),

@@ -1,6 +1,7 @@
 import type { Weight } from '@/graphics';
 import type { Box } from '@/helpers/box.helper';
 import type { Size } from '@/interfaces';
+import type { Mask } from './device-text';
 
 /** US Letter. */
 export const PAGE: Size = { width: 612, height: 792 };
@@ -9,7 +10,8 @@ export const PAGE: Size = { width: 612, height: 792 };
 export type Resource =
   | { kind: 'font'; key: Weight }
   | { kind: 'opacity'; key: number }
-  | { kind: 'image' | 'mask'; key: string };
+  | { kind: 'image'; key: string }
+  | { kind: 'run'; key: string; mask: Mask; color: string };
 
 export interface DraftPage {
   content: string[];

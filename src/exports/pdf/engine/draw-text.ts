@@ -10,6 +10,8 @@ import { lineHeightOf, type Typesetter } from './typesetter';
 const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
 const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
+const getTextColor = (style: TextStyle) => style.color ?? palette.light.ink;
+
 /** Readers expect letters in the order that they are seen, and turn right-to-left text around. */
 const asSeen = (text: string) =>
   RIGHT_TO_LEFT.test(text) ? (text.match(/\d+|./gu) ?? []).reverse().join('') : text;
@@ -25,11 +27,13 @@ export const textDrawer = (
     return `BT\n${font} ${setting}${op('Tm', 1, 0, 0, -1, x, 0)}${draft.encode(text)} Tj\nET\n`;
   };
 
-  /** Color poured through the device's picture of the run, over unseen letters to search and copy. */
+  /** The run as a soft-masked image, over invisible text for search and copy. */
   const masked = (text: string, style: TextStyle, x: number) => {
-    const { path, width, height, baseline } = typesetter.maskOf(text, style);
-    const mask = draft.refer(page, { kind: 'mask', key: path });
-    const picture = `${placeOp({ x, y: -baseline, width, height })}${mask} gs\n0 0 1 1 re f\n`;
+    const mask = typesetter.maskOf(text, style);
+    const { path, width, height, baseline } = mask;
+    const color = getTextColor(style);
+    const name = draft.refer(page, { kind: 'run', key: path + color, mask, color });
+    const picture = `${placeOp({ x, y: -baseline, width, height })}${name} Do\n`;
 
     const natural = [...text].reduce((sum, letter) => sum + advanceOf(letter, style.weight), 0);
     const unseen =
@@ -54,7 +58,7 @@ export const textDrawer = (
       const baseline = style.y + lineHeight * (index + 0.5) + capHeight / 2;
 
       let content = op('cm', squeeze, 0, 0, 1, left, baseline);
-      content += colorOp('rg', style.color ?? palette.light.ink);
+      content += colorOp('rg', getTextColor(style));
       let x = 0;
       for (const run of runsOf(line)) {
         content += (run.fromDevice ? masked : letters)(run.text, style, x);

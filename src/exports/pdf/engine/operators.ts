@@ -17,8 +17,11 @@ export const op = (name: string, ...values: number[]): string => {
   return `${text}${name}\n`;
 };
 
+export const parseHexColor = (color: string): number[] =>
+  [1, 3, 5].map(offset => parseInt(color.slice(offset, offset + 2), 16));
+
 export const colorOp = (name: 'rg' | 'RG', color: string): string =>
-  op(name, ...[1, 3, 5].map(at => parseInt(color.slice(at, at + 2), 16) / 255));
+  op(name, ...parseHexColor(color).map(channel => channel / 255));
 
 /** Maps the unit square, where a PDF draws an image, onto the box. */
 export const placeOp = ({ x, y, width, height }: Box): string =>

@@ -1,46 +1,45 @@
 import type { PDFRef } from '@cantoo/pdf-lib';
+import type { Mask } from './device-text';
 import type { Draft, DraftPage, Resource } from './draft';
 import { embedFont } from './embed-font';
+import { createImageEntries } from './embed-images';
 import type { ObjectWriter } from './object-writer';
+import { parseHexColor } from './operators';
 
-const SECTIONS = { font: 'Font', image: 'XObject', mask: 'ExtGState', opacity: 'ExtGState' };
+const SECTIONS = { font: 'Font', image: 'XObject', run: 'XObject', opacity: 'ExtGState' };
 
-/** Writes each font, mask and opacity once, when a page first needs it. */
+/** Writes each font, run and opacity once, when a page first needs it. */
 export const createResources = (writer: ObjectWriter, draft: Draft) => {
   const { context, add } = writer;
   const refs = new Map<string, PDFRef>();
-  /** By path. These only get their numbers here; the files are copied in after the pages. */
-  const jpegs = { mask: new Map<string, PDFRef>(), image: new Map<string, PDFRef>() };
+  // Files only get their numbers here, and are copied in after the pages.
+  const jpegs = new Map<string, PDFRef>();
+  const masks = new Map<Mask, PDFRef>();
 
-  const reserveJpeg = (kind: keyof typeof jpegs, path: string) => {
+  const reserveRef = <File>(pendingFiles: Map<File, PDFRef>, file: File) => {
     const ref = context.nextRef();
-    jpegs[kind].set(path, ref);
+    pendingFiles.set(file, ref);
     return ref;
   };
 
-  // An image's own mask must be gray, and Skia writes color JPEGs: a luminosity mask takes either.
-  const addMask = (path: string) => {
-    // The black around the picture keeps pdf.js from drawing a hairline along its edge.
-    const picture = context.stream('0 0 0 rg -1 -1 3 3 re f /Run Do', {
-      Type: 'XObject',
-      Subtype: 'Form',
-      BBox: [-1, -1, 2, 2],
-      Group: { S: 'Transparency', CS: 'DeviceRGB' },
-      Resources: { XObject: { Run: reserveJpeg('mask', path) } },
-    });
-    return add(context.obj({ SMask: { Type: 'Mask', S: 'Luminosity', G: add(picture) } }));
+  // A 2×2 image of `color` with the run as its soft mask. A luminosity mask in the graphics state
+  // is not portable: pdf.js renders it as a solid bar where canvas filters are unavailable.
+  const addTextRun = (mask: Mask, color: string) => {
+    const pixels = Uint8Array.from([color, color, color, color].flatMap(parseHexColor));
+    const entries = createImageEntries({ width: 2, height: 2 }, 'DeviceRGB');
+    return add(context.stream(pixels, { ...entries, SMask: reserveRef(masks, mask) }));
   };
 
-  const write = ({ kind, key }: Resource): PDFRef => {
-    switch (kind) {
+  const write = (resource: Resource): PDFRef => {
+    switch (resource.kind) {
       case 'font':
-        return embedFont(writer, key, draft.codes);
+        return embedFont(writer, resource.key, draft.codes);
       case 'image':
-        return reserveJpeg(kind, key);
-      case 'mask':
-        return addMask(key);
+        return reserveRef(jpegs, resource.key);
+      case 'run':
+        return addTextRun(resource.mask, resource.color);
       case 'opacity':
-        return add(context.obj({ ca: key, CA: key }));
+        return add(context.obj({ ca: resource.key, CA: resource.key }));
     }
   };
 
@@ -54,5 +53,5 @@ export const createResources = (writer: ObjectWriter, draft: Draft) => {
     return sections;
   };
 
-  return { of, jpegs };
+  return { of, jpegs, masks };
 };

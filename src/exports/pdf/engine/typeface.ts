@@ -12,7 +12,7 @@ const CLUSTER =
   /(?:[\u{1F1E6}-\u{1F1FF}]{2}|.)(?:\p{M}|\u200c|\u200d.|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}])*/gu;
 /** Spaces, digits and punctuation take their direction from the letters around them. */
 const NEUTRAL = /^[ -@]+$/;
-/** Keeps the picture of a run within the width that a JPEG can have. */
+/** Maximum characters per run, which bounds the size of its mask bitmap. */
 const LONGEST_RUN = 200;
 
 const widthTables: Partial<Record<Weight, Uint16Array>> = {};

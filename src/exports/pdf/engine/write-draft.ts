@@ -1,7 +1,7 @@
 import { PDFHexString, PDFString } from '@cantoo/pdf-lib';
 import type { FileService } from '@/interfaces';
 import { PAGE, type Draft, type DraftPage } from './draft';
-import { embedJpegs } from './embed-jpegs';
+import { embedJpegs, embedMask } from './embed-images';
 import { createObjectWriter } from './object-writer';
 import type { PdfInfo } from './pdf.interface';
 import { createResources } from './resources';
@@ -50,10 +50,9 @@ export const writeDraft = async (draft: Draft, writing: Writing): Promise<number
     if (index % PAGES_PER_WRITE === 0) await writer.flush();
   }
 
-  const { mask: masks, image: images } = resources.jpegs;
-  await embedJpegs(writer, files, masks, checkpoint);
-  await embedJpegs(writer, files, images, done => {
-    onProgress?.(done, images.size);
+  for (const [mask, ref] of resources.masks) await embedMask(writer, files, mask, ref);
+  await embedJpegs(writer, files, resources.jpegs, done => {
+    onProgress?.(done, resources.jpegs.size);
     checkpoint();
   });
 
