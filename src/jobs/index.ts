@@ -35,3 +35,5 @@ export { editPin } from './actions/edit-pin.action';
 export { placePin } from './actions/place-pin.action';
 export { damageTypesSpec, readDamageTypes } from './api/damage-types.api';
 export type { NumberedPin } from './helpers/job.helper';
+export { MARKER_SIZE, markerAt } from './helpers/marker.helper';
+export { pointOf, shownBox } from './helpers/zoom.helper';

@@ -1,0 +1,72 @@
+// The sections of each PDF, in order.
+import type { ExportSource } from '../interfaces/export-source.interface';
+import type { PdfDocument } from './engine';
+import { stackBlocks } from './layout/blocks';
+import type { LayoutContext, Section } from './layout/layout.interface';
+import { drawSections } from './layout/paginate';
+import { GAP, MARGIN } from './layout/theme';
+import { createChemicalSection } from './sections/chemical-log';
+import { createCoverSection } from './sections/cover';
+import { createFindings } from './sections/findings';
+import { createHashSections } from './sections/hashes';
+import { createHeader, drawFooter, drawWatermark, FOOTER_TOP } from './sections/page-frame';
+import { createPairSections } from './sections/pairs';
+import { createSealBlocks } from './sections/seal';
+import { createStopSections } from './sections/stops';
+import { createTitleBlocks } from './sections/title';
+import { createEarlierNoticeSections, createWaiverSection } from './sections/waiver';
+import { createProblemSections } from './sections/warnings';
+
+export interface DocumentDefinition {
+  name: string;
+  /** `title` is the top of the first page, which every PDF shares. */
+  createSections(context: LayoutContext, title: Section): Section[];
+}
+
+export const REPORT: DocumentDefinition = {
+  name: 'Pre-wash condition report',
+  createSections: (context, title) => [
+    createCoverSection(context, title.blocks),
+    ...createStopSections(context),
+    ...createEarlierNoticeSections(context),
+    createChemicalSection(context),
+    { ...createWaiverSection(context), startsPage: context.source.record.waiver !== null },
+    ...createHashSections(context, [...context.source.photos.values()]),
+  ],
+};
+
+export const WAIVER: DocumentDefinition = {
+  name: 'Pre-wash waiver',
+  createSections: (context, title) => [
+    title,
+    createWaiverSection(context),
+    { blocks: [...createSealBlocks(context), stackBlocks(createFindings(context))] },
+    ...createStopSections(context),
+  ],
+};
+
+export const PAIRS: DocumentDefinition = {
+  name: 'Before and after',
+  createSections: (context, title) => [title, ...createPairSections(context)],
+};
+
+export const drawDocument = (
+  document: PdfDocument,
+  definition: DocumentDefinition,
+  source: ExportSource
+) => {
+  const header = createHeader(document, source);
+  const bounds = { top: MARGIN + header.height + GAP, bottom: FOOTER_TOP - 8 };
+  const context: LayoutContext = { document, source, bounds, anchors: new Map() };
+  const title = { blocks: createTitleBlocks(context, definition.name) };
+
+  drawSections(
+    context,
+    [...definition.createSections(context, title), ...createProblemSections(context)],
+    header
+  );
+  for (const page of document.pages) {
+    drawFooter(context, page);
+    if (source.watermark) drawWatermark(page, source.watermark);
+  }
+};

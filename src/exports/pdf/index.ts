@@ -1,0 +1,1 @@
+export { writePairsPdf, writeReportPdf, writeWaiverPdf } from './write-pdfs';

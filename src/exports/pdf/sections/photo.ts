@@ -1,0 +1,101 @@
+import { fitInside } from '@/helpers/box.helper';
+import { dotted } from '@/helpers/text.helper';
+import { formatMoment } from '@/helpers/time.helper';
+import { formatBearing, formatFix } from '@/helpers/units.helper';
+import type { Size } from '@/interfaces';
+import type { ExportPhoto, ExportSource } from '../../interfaces/export-source.interface';
+import type { PdfDocument } from '../engine';
+import { addMargin, createLines, createRow, createText, stackBlocks } from '../layout/blocks';
+import { createCard } from '../layout/components';
+import type { Block, LayoutContext } from '../layout/layout.interface';
+import { CARD_PADDING, COLORS, CONTENT_WIDTH, GAP, TEXT } from '../layout/theme';
+import { createPinEntry, createPinGrid, drawMarkers } from './pins';
+import { toJpegFile } from './stamped-copy';
+import { listPhotoWarnings } from './warnings';
+
+const PHOTO_WIDTH = 330;
+const SIDEBAR_WIDTH = CONTENT_WIDTH - PHOTO_WIDTH - GAP;
+/** The height of a stop's heading, a hash line and their margins. */
+const PHOTO_OVERHEAD = 50;
+
+export const getPhoto = ({ photos }: ExportSource, photoId: string): ExportPhoto => {
+  const photo = photos.get(photoId);
+  if (!photo) throw new Error(`source.photos has no entry for photoId ${photoId}.`);
+  return photo;
+};
+
+export const listBeforePhotos = ({ photos }: ExportSource): ExportPhoto[] =>
+  [...photos.values()].filter(photo => photo.phase === 'before');
+
+export const countPins = (photos: ExportPhoto[]): number =>
+  photos.reduce((sum, photo) => sum + photo.pins.length, 0);
+
+/** The whole stamped copy with its markers, or a notice when there is no verified copy. */
+export const createStampedImage = (
+  document: PdfDocument,
+  { copy, pins }: ExportPhoto,
+  maxSize: Size
+): Block => {
+  if (!copy) {
+    const style = { ...TEXT.alert, width: maxSize.width - 2 * CARD_PADDING };
+    const message = createText(
+      document,
+      'Photo not shown: there is no verified copy of it.',
+      style
+    );
+    return createCard(message, { width: maxSize.width, tint: COLORS.danger });
+  }
+  const file = toJpegFile(copy);
+  const { width, height } = fitInside(file, { x: 0, y: 0, ...maxSize });
+  return {
+    height,
+    draw: (page, origin) => {
+      page.image(file, { ...origin, width, height });
+      drawMarkers(page, pins, { ...origin, width, height: (height * copy.height) / file.height });
+    },
+  };
+};
+
+/** A photo's time, fix and bearing, followed by its warnings. */
+export const createPhotoFacts = (
+  { document, source }: LayoutContext,
+  photo: ExportPhoto,
+  width: number
+): Block => {
+  const { dateOrder, lengthUnit } = source.settings;
+  const position = dotted(formatFix(photo.fix, lengthUnit), formatBearing(photo.bearingDeg));
+  const facts = `${formatMoment(photo.takenAt, dateOrder)}\n${position}`;
+  return stackBlocks([
+    createText(document, facts, { ...TEXT.caption, width }),
+    ...createLines(document, listPhotoWarnings(photo).join('\n'), { ...TEXT.alert, width }),
+  ]);
+};
+
+/** A photo, sized so that two fit a page. Pins that do not fit beside it are listed below it. */
+export const createPhotoBlocks = (context: LayoutContext, photoId: string): Block[] => {
+  const { document, source, bounds } = context;
+  const photo = getPhoto(source, photoId);
+  const maxHeight = (bounds.bottom - bounds.top) / 2 - PHOTO_OVERHEAD;
+  const figure = stackBlocks([
+    createStampedImage(document, photo, { width: PHOTO_WIDTH, height: maxHeight }),
+    addMargin(3, createText(document, `Original SHA-256 ${photo.sha256}`, TEXT.hash)),
+  ]);
+
+  let sidebar = stackBlocks([
+    createText(document, photo.title, { ...TEXT.label, width: SIDEBAR_WIDTH }),
+    createPhotoFacts(context, photo, SIDEBAR_WIDTH),
+  ]);
+  let sidebarPinCount = 0;
+  for (const pin of photo.pins) {
+    const extended = stackBlocks([sidebar, ...createPinEntry(document, photo, pin, SIDEBAR_WIDTH)]);
+    if (extended.height > figure.height) break;
+    sidebar = extended;
+    sidebarPinCount++;
+  }
+
+  const row = createRow([
+    [0, figure],
+    [PHOTO_WIDTH + GAP, sidebar],
+  ]);
+  return [addMargin(8, row), ...createPinGrid(document, photo, photo.pins.slice(sidebarPinCount))];
+};
