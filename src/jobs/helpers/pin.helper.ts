@@ -5,6 +5,7 @@ import { typedText } from '@/helpers/text.helper';
 import type { Job, Pin } from '@/storage';
 import { refuseIfLocked } from './job-rules.helper';
 import { numberedPins, type NumberedPin } from './job.helper';
+import { beforePhotoIn } from './shot.helper';
 
 const OFF_THE_PHOTO = 'A pin must be on the photo.';
 
@@ -33,9 +34,7 @@ export const pinIn = (job: Job, pinId: string): Pin => {
 /** The job with one more pin. Its place in the list gives it its number among its photo's pins. */
 export const withPin = (job: Job, pin: Pin, place = job.pins.length): Job => {
   refuseIfLocked(job);
-  const photo = job.photos.find(({ id }) => id === pin.photoId);
-  if (!photo) throw new Refusal('This photo no longer exists.');
-  if (photo.phase !== 'before') throw new Refusal('Only a pre-wash photo takes pins.');
+  const photo = beforePhotoIn(job, pin.photoId);
   if (job.pins.filter(({ photoId }) => photoId === photo.id).length >= LIMITS.pinsPerPhoto) {
     throw new Refusal(`A photo holds ${LIMITS.pinsPerPhoto} pins. Take a close-up for more.`);
   }
