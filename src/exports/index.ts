@@ -1,1 +1,2 @@
 export { gatherExport } from './actions/gather-export.action';
+export { generateExport } from './actions/generate-export.action';

@@ -36,3 +36,12 @@ export const problemsOf = (evidence: Omit<CheckedEvidence, 'problems'>): string[
     problemOf('The logo', logo?.status),
   ].flat();
 };
+
+const MAX_SUMMARY_LINES = 5;
+
+/** One problem per line, truncated to `MAX_SUMMARY_LINES`. manifest.json has the full list. */
+export const summarizeProblems = (problems: string[]): string => {
+  if (problems.length <= MAX_SUMMARY_LINES) return problems.join('\n');
+  const listed = problems.slice(0, MAX_SUMMARY_LINES - 1);
+  return [...listed, `And ${problems.length - listed.length} more.`].join('\n');
+};

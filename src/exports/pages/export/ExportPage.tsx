@@ -1,3 +1,62 @@
-import { Screen } from '@/components';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useHasPlan } from '@/billing/ui';
+import { Banner, Button, Screen, type Scroller } from '@/components';
+import { withJob, type JobPageProps } from '@/jobs/ui';
+import type { Output } from '../../constants/outputs';
+import { getDisabledReason } from '../../helpers/outputs.helper';
+import { useGenerateExport } from '../../hooks/useGenerateExport';
+import { FinishedFiles } from './ui/FinishedFiles';
+import { HashBanner } from './ui/HashBanner';
+import { OutputChecklist } from './ui/OutputChecklist';
+import { PreviewNotice } from './ui/PreviewNotice';
+import { RunProgress } from './ui/RunProgress';
 
-export const ExportPage = () => <Screen title="Export" />;
+const Export = ({ job }: JobPageProps<'Export'>) => {
+  const hasPlan = useHasPlan();
+  const scroller = useRef<Scroller>(null);
+  const [checkedOutputs, setCheckedOutputs] = useState<Output[]>(['report']);
+  const { generateFiles, cancelExport, progress, files, error } = useGenerateExport(job.id);
+  const outputs = checkedOutputs.filter(output => !getDisabledReason(output, job, hasPlan));
+
+  return (
+    <Screen
+      title="Export"
+      subtitle={job.customerName}
+      scrollRef={scroller}
+      footer={
+        progress ? (
+          <RunProgress progress={progress} onCancel={cancelExport} />
+        ) : (
+          <>
+            {error && <Banner tone="danger" title="The export failed" message={error.message} />}
+            <Button
+              title="Generate and share"
+              icon="export-variant"
+              disabled={outputs.length === 0}
+              onPress={() => generateFiles(outputs)}
+            />
+          </>
+        )
+      }>
+      <HashBanner job={job} />
+      <OutputChecklist
+        job={job}
+        selected={outputs}
+        readOnly={!!progress}
+        onChange={setCheckedOutputs}
+      />
+      {!hasPlan && <PreviewNotice disabled={!!progress} />}
+      {files[0] && (
+        // Scroll anchor. Its key changes with each run, so `onLayout` fires again.
+        <View
+          key={files[0].path}
+          onLayout={({ nativeEvent }) => scroller.current?.scrollTo({ y: nativeEvent.layout.y })}
+        />
+      )}
+      {files[0] && <FinishedFiles files={files} />}
+    </Screen>
+  );
+};
+
+export const ExportPage = withJob(Export);

@@ -1,0 +1,1 @@
+export { useShareWaiverCopy } from './hooks/useShareWaiverCopy';
