@@ -99,3 +99,12 @@ test('the watch restarts on foreground and after an error, and never once it has
   expect(watchPosition).toHaveBeenCalledTimes(3);
   expect(clearWatch).toHaveBeenCalledTimes(3);
 });
+
+test('the watch stops in the background', async () => {
+  const { location, clearWatch, AppState } = launch('android');
+  location.watch(jest.fn());
+  await wait();
+  const [, setAppState] = AppState.addEventListener.mock.lastCall;
+  setAppState('background');
+  expect(clearWatch.mock.calls).toEqual([[1000]]);
+});

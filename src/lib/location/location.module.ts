@@ -46,7 +46,7 @@ export const location: LocationService = {
 
     const restart = (): void =>
       void mayBePrecise().then(enableHighAccuracy => {
-        if (ended) return;
+        if (ended || AppState.currentState === 'background') return;
         stop();
         allowPrompts(false);
         const options = { enableHighAccuracy, distanceFilter: 0 };
@@ -55,7 +55,11 @@ export const location: LocationService = {
 
     restart();
     const forgetGrants = granted.on(restart);
-    const appState = AppState.addEventListener('change', state => state === 'active' && restart());
+    const appState = AppState.addEventListener('change', state => {
+      if (state === 'active') restart();
+      // Before Android 10, the system keeps delivering fixes to an app in the background.
+      if (state === 'background') stop();
+    });
     return () => {
       ended = true;
       stop();
