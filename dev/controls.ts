@@ -16,6 +16,8 @@ const schema = z.strictObject({
     })
     .nullable(),
   camera: permission,
+  /** 'overheated' interrupts the capture session; 'failed' ends it with an error. */
+  cameraState: z.enum(['ok', 'overheated', 'failed']),
   location: permission,
   speech: permission,
   transcript: z.string(),
@@ -56,6 +58,7 @@ export const DEFAULTS: Controls = {
   heading: DEFAULT_HEADING,
   fix: DEFAULT_FIX,
   camera: 'granted',
+  cameraState: 'ok',
   location: 'granted',
   speech: 'granted',
   transcript: 'Crack runs from the lower left corner',

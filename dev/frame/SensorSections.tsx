@@ -24,10 +24,16 @@ const chooseNextPhoto = (input: HTMLInputElement) => {
 };
 
 export const CameraSection = () => {
-  const { nextPhoto, turn } = useStore(controls);
+  const { cameraState, nextPhoto, turn } = useStore(controls);
   return (
     <Section icon="camera-outline" title="Camera">
       <PermissionRow name="camera" label="Camera access" />
+      <ChoiceRow
+        label="State"
+        options={{ ok: 'Works', overheated: 'Too hot', failed: 'Fails' }}
+        value={cameraState}
+        onChange={state => set({ cameraState: state })}
+      />
       <ChoiceRow
         label="Phone turned"
         options={{ 0: '0°', 90: '90°', 180: '180°', 270: '270°' }}

@@ -13,15 +13,23 @@ export { shootScene };
 
 const Viewfinder = ({ ref, subject, active, torch, zoom, ...events }: ViewfinderProps) => {
   const { name, phase } = subject;
-  const { heading, turn, nextPhoto } = useStore(controls);
+  const { cameraState, heading, turn, nextPhoto } = useStore(controls);
   const canvas = useRef<HTMLCanvasElement>(null);
   const [box, setBox] = useState({ width: 0, height: 0 });
   const frame = turn % 180 ? { width: box.height, height: box.width } : box;
   const landscape = frame.width > frame.height;
 
-  const ready = useEffectEvent(() => events.onReady({ zoomSteps: [0.5, 1, 2], hasTorch: true }));
+  const ready = useEffectEvent(() =>
+    events.onReady({ zoomSteps: [0.5, 1, 2], maxZoom: 8, hasTorch: true })
+  );
   const failed = useEffectEvent(events.onError);
   const turned = useEffectEvent(() => events.onTurn?.(turn));
+  const reportCameraState = useEffectEvent(() => {
+    events.onInterruptionChange(cameraState === 'overheated' ? cameraState : null);
+    if (cameraState === 'failed') events.onError(new Error("cameraState is 'failed'."));
+  });
+
+  useEffect(() => reportCameraState(), [cameraState]);
 
   useEffect(() => {
     if (active) ready();

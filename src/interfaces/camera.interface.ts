@@ -11,8 +11,13 @@ export interface ViewfinderHandle {
 export interface Lens {
   /** The zoom factors to offer, ascending; 1 is the main lens. */
   zoomSteps: number[];
+  /** The largest zoom factor that a pinch reaches. */
+  maxZoom: number;
   hasTorch: boolean;
 }
+
+/** Why the system has suspended the capture session. */
+export type CameraInterruption = 'unavailable' | 'multitasking' | 'overheated';
 
 export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
@@ -23,7 +28,10 @@ export interface ViewfinderProps {
   zoom: number;
   /** The shutter, torch and zoom work only after this. */
   onReady(lens: Lens): void;
+  /** The session has failed, and only a new Viewfinder recovers. */
   onError(error: Error): void;
+  /** The session resumes automatically, and then reports null. */
+  onInterruptionChange(interruption: CameraInterruption | null): void;
   /**
    * The clockwise turn that makes something drawn over the viewfinder upright in the world: 0
    * unless the device is held sideways or upside down under a screen that has not turned with it.

@@ -1,6 +1,13 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { AppState, Platform, StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -9,9 +16,10 @@ import {
   useCameraDevices,
   usePhotoOutput,
   type CameraRef,
+  type InterruptionReason,
 } from 'react-native-vision-camera';
 import { Refusal } from '@/helpers/errors.helper';
-import type { CameraService, ViewfinderProps } from '@/interfaces';
+import type { CameraInterruption, CameraService, ViewfinderProps } from '@/interfaces';
 import { absolutePath } from '../files/paths';
 import { cameraAccess } from '../permission/media';
 import { deviceZoom, isWidePair, lensOf, turnOf } from './lens';
@@ -19,9 +27,36 @@ import { deviceZoom, isWidePair, lensOf, turnOf } from './lens';
 /** Android rejects a zoom or torch request that a newer one, or closing the camera, overtook. */
 const OVERTAKEN = /OperationCanceled/;
 
-const Viewfinder = ({ ref, active, torch, zoom, onReady, onError, onTurn }: ViewfinderProps) => {
+const INTERRUPTIONS: Record<InterruptionReason, CameraInterruption | null> = {
+  'video-device-not-available-in-background': null,
+  'audio-device-in-use-by-another-client': null,
+  'video-device-not-available-with-multiple-foreground-apps': 'multitasking',
+  'video-device-not-available-due-to-system-pressure': 'overheated',
+  'video-device-in-use-by-another-client': 'unavailable',
+  'sensitive-content-mitigation-activated': 'unavailable',
+  // Android reports every recoverable error with this reason.
+  unknown: 'unavailable',
+};
+
+const subscribeToAppState = (onChange: () => void) => {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+};
+
+const Viewfinder = ({
+  ref,
+  active,
+  torch,
+  zoom,
+  onReady,
+  onError,
+  onInterruptionChange,
+  onTurn,
+}: ViewfinderProps) => {
   const view = useRef<CameraRef>(null);
   const [started, setStarted] = useState(false);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
   const standard = useCameraDevice('back');
   const device = useCameraDevices().find(isWidePair) ?? standard;
   // Left to itself, iOS gives HEIC.
@@ -39,12 +74,23 @@ const Viewfinder = ({ ref, active, torch, zoom, onReady, onError, onTurn }: View
     );
   }, []);
 
+  const captureToTemporaryFile = async () => {
+    setIsCapturing(true);
+    try {
+      // Saving the result of capturePhoto would rewrite its EXIF.
+      return (await photos.capturePhotoToFile({ flashMode: 'off' }, {})).filePath;
+    } catch (cause) {
+      // The native message names internal classes and error codes.
+      throw new Error('The camera did not respond. Take the photo again.', { cause });
+    } finally {
+      setIsCapturing(false);
+    }
+  };
+
   useImperativeHandle(ref, () => ({
     capture: async path => {
       if (!started) throw new Refusal('The camera is still starting. Try again.');
-      // Saving the result of capturePhoto would rewrite its EXIF.
-      const { filePath } = await photos.capturePhotoToFile({ flashMode: 'off' }, {});
-      await moveFile(filePath, absolutePath(path));
+      await moveFile(await captureToTemporaryFile(), absolutePath(path));
     },
     // A fixed-focus lens or a newer tap rejects this, and the camera goes on focusing by itself.
     focus: point => void view.current?.focusTo(point).catch(() => undefined),
@@ -56,11 +102,15 @@ const Viewfinder = ({ ref, active, torch, zoom, onReady, onError, onTurn }: View
       ref={view}
       style={StyleSheet.absoluteFill}
       device={device}
-      isActive={active}
+      // On Android the library keeps the camera and torch on in the background, until the system
+      // revokes access with a fatal error. Stopping the session aborts a capture in progress.
+      isActive={(active && appState !== 'background') || isCapturing}
       outputs={[photos]}
       // These two make the preview show the photo's own frame, so that the ghost lines up.
       constraints={[{ resolutionBias: photos }]}
       resizeMode="contain"
+      // The default, an Android SurfaceView, supports neither the page's fade nor view layering.
+      implementationMode="compatible"
       orientationSource="device"
       allowHapticsAndSystemSoundsPlayback
       // Android rejects both until the camera runs. An iPhone without a zoom opens on the ultra-wide.
@@ -68,9 +118,12 @@ const Viewfinder = ({ ref, active, torch, zoom, onReady, onError, onTurn }: View
       torchMode={started && device.hasTorch ? (torch ? 'on' : 'off') : undefined}
       onStarted={() => {
         setStarted(true);
+        onInterruptionChange(null);
         onReady(lensOf(device));
       }}
       onStopped={() => setStarted(false)}
+      onInterruptionStarted={reason => onInterruptionChange(INTERRUPTIONS[reason])}
+      onInterruptionEnded={() => onInterruptionChange(null)}
       onError={error => OVERTAKEN.test(error.message) || onError(error)}
       onUIRotationChanged={rotation => onTurn?.(turnOf(rotation))}
     />

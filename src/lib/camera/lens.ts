@@ -12,12 +12,16 @@ export const isWidePair = (device: CameraDevice): boolean =>
 /** A pair counts its zoom from the ultra-wide lens. */
 const mainZoomOf = (device: CameraDevice) => device.zoomLensSwitchFactors[0] ?? 1;
 
+/** Digital zoom beyond this factor adds no detail. */
+const MAX_ZOOM = 8;
+
 export const lensOf = (device: CameraDevice): Lens => {
   const main = mainZoomOf(device);
   const widest = Math.round((device.minZoom / main) * 10) / 10;
   const wider = widest > 0 && widest < 1 ? [widest] : [];
   const closer = device.maxZoom >= 2 * main ? [2] : [];
-  return { zoomSteps: [...wider, 1, ...closer], hasTorch: device.hasTorch };
+  const maxZoom = Math.max(1, Math.min(MAX_ZOOM, Math.floor(device.maxZoom / main)));
+  return { zoomSteps: [...wider, 1, ...closer], maxZoom, hasTorch: device.hasTorch };
 };
 
 /** Kept in range, because an after shot asks for a zoom that another phone may have used. */

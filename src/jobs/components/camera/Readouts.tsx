@@ -6,11 +6,12 @@ import { formatHeading } from '../../helpers/bearing.helper';
 import { useHeading } from '../../hooks/useHeading';
 import { useLocationWatch } from '../../hooks/useLocationWatch';
 import { useLowStorage } from '../../hooks/useLowStorage';
+import { OVERLAY_MAX_FONT_SCALE } from './UprightLayer';
 
 const Readout = ({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }) => (
-  <View className="flex-row items-center gap-1 rounded-full bg-black/70 px-3 py-1.5">
+  <View className="flex-row items-center gap-1 rounded-full bg-black/70 px-2.5 py-1.5">
     <Icon name={icon} tone={tone} size={15} />
-    <Text variant="control" tone="white">
+    <Text variant="control" tone="white" maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}>
       {text}
     </Text>
   </View>
@@ -44,12 +45,12 @@ const Bearing = () => {
 export const Readouts = () => {
   const left = useLowStorage();
   return (
-    <View className="pointer-events-none absolute inset-x-3 top-3 flex-row items-start justify-between">
-      <View className="items-start gap-2">
+    <View className="pointer-events-none absolute inset-x-2 top-2 items-center gap-1">
+      <View className="flex-row flex-wrap justify-between gap-1 self-stretch">
         <Accuracy />
-        {left !== null && <Readout icon="alert" tone="gold" text={`${formatBytes(left)} free`} />}
+        <Bearing />
       </View>
-      <Bearing />
+      {left !== null && <Readout icon="alert" tone="gold" text={`${formatBytes(left)} free`} />}
     </View>
   );
 };

@@ -17,7 +17,8 @@ export const AfterCameraPage = withJob(
     const showPair = () => navigation.replace('Pair', { jobId, beforeId });
     const skip = () => {
       const [next] = unpairedPhotos(job, beforeId);
-      if (next) navigation.replace('AfterCamera', { jobId, beforeId: next.id });
+      // Unlike replace, setParams keeps the capture session running.
+      if (next) navigation.setParams({ beforeId: next.id });
       else navigation.goBack();
     };
 
@@ -27,8 +28,8 @@ export const AfterCameraPage = withJob(
         shot={{ phase: 'after', beforeId }}
         title={viewName(job, before)}
         subtitle={isRetake ? 'After · retake' : 'After · match the ghost'}
-        initialZoom={before.zoom}
-        overlay={frame => <Ghost jobId={jobId} before={before} frame={frame} />}
+        fixedZoom={before.zoom}
+        overlay={frame => <Ghost key={beforeId} jobId={jobId} before={before} frame={frame} />}
         advice={<GhostSlider />}
         leading={<GhostPeek jobId={jobId} before={before} />}
         action={isRetake ? undefined : { title: 'Skip', icon: 'skip-next', onPress: skip }}

@@ -12,26 +12,32 @@ import { pairsOf, unpairedPhotos, viewName } from '../../helpers/pair.helper';
 import { PairPreview } from './ui/PairPreview';
 
 const LAYOUT_NAMES = { side: 'Side by side', stacked: 'Stacked' };
+/** Beside Retake and Share in a wide window, and below them in a narrow one. */
+const MAIN_BUTTON_CLASSES = 'max-w-full grow basis-[16rem]';
 
 const PairChoices = () => {
   const { pairLayout, pairRatio } = useSettings();
   const change = useAction(changeSettings);
   return (
     <View className="flex-row flex-wrap justify-center gap-x-6 gap-y-2">
-      <ChooseOne
-        label="Layout"
-        options={['side', 'stacked'] as const}
-        nameOf={layout => LAYOUT_NAMES[layout]}
-        value={pairLayout}
-        onChange={layout => change.mutate({ pairLayout: layout })}
-      />
-      <ChooseOne
-        label="Ratio"
-        options={['1:1', '4:5'] as const}
-        nameOf={ratio => (ratio === '1:1' ? 'Square 1:1' : 'Portrait 4:5')}
-        value={pairRatio}
-        onChange={ratio => change.mutate({ pairRatio: ratio })}
-      />
+      <View className="max-w-full">
+        <ChooseOne
+          label="Layout"
+          options={['side', 'stacked'] as const}
+          nameOf={layout => LAYOUT_NAMES[layout]}
+          value={pairLayout}
+          onChange={layout => change.mutate({ pairLayout: layout })}
+        />
+      </View>
+      <View className="max-w-full">
+        <ChooseOne
+          label="Ratio"
+          options={['1:1', '4:5'] as const}
+          nameOf={ratio => (ratio === '1:1' ? 'Square 1:1' : 'Portrait 4:5')}
+          value={pairRatio}
+          onChange={ratio => change.mutate({ pairRatio: ratio })}
+        />
+      </View>
     </View>
   );
 };
@@ -60,8 +66,8 @@ export const PairPage = withJob(({ job, route, navigation }: JobPageProps<'Pair'
   };
 
   const footer = (
-    <>
-      <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
+      <View className="max-w-full grow basis-[16rem] flex-row gap-2">
         <Button
           title="Retake"
           icon="camera-retake-outline"
@@ -84,12 +90,18 @@ export const PairPage = withJob(({ job, route, navigation }: JobPageProps<'Pair'
         <Button
           title={`Shoot after: ${viewName(job, next)}`}
           icon="camera"
+          className={MAIN_BUTTON_CLASSES}
           onPress={() => shoot(next.id)}
         />
       ) : (
-        <Button title="Done" icon="check" onPress={navigation.goBack} />
+        <Button
+          title="Done"
+          icon="check"
+          className={MAIN_BUTTON_CLASSES}
+          onPress={navigation.goBack}
+        />
       )}
-    </>
+    </View>
   );
 
   return (

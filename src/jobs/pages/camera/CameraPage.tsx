@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { toast } from '@/components';
 import { STOP_NAMES } from '@/constants/trade';
 import { dotted } from '@/helpers/text.helper';
 import type { Job } from '@/storage';
@@ -20,10 +21,12 @@ export const CameraPage = withJob(({ job, route, navigation }: JobPageProps<'Cam
   const isOverview = overviewId === retakeOf;
   const kind = isOverview ? 'Overview' : 'Close-up';
 
-  const moveOn = (saved: Job) => {
+  const showNextStop = (saved: Job) => {
     const next = firstMissingStop(saved);
-    if (next) navigation.replace('Camera', { jobId, stopId: next.id });
-    else navigation.goBack();
+    if (!next) return navigation.goBack();
+    // Unlike replace, setParams keeps the capture session running.
+    navigation.setParams({ stopId: next.id });
+    toast('success', `Reason saved for ${STOP_NAMES[stop.kind]}. Next: ${STOP_NAMES[next.kind]}.`);
   };
 
   return (
@@ -51,7 +54,7 @@ export const CameraPage = withJob(({ job, route, navigation }: JobPageProps<'Cam
           job={job}
           stop={stop}
           onClose={() => setGivingReason(false)}
-          onSaved={moveOn}
+          onSaved={showNextStop}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { Icon, Text, usePalette } from '@/components';
 import { boxOf, fitInside } from '@/helpers/box.helper';
 import type { Photo } from '@/storage';
-import type { Frame } from '../../../components/camera/CameraView';
+import { UprightLayer, type Frame } from '../../../components/camera/UprightLayer';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { Picture } from '../../../components/viewer/Picture';
 import { useJobFileUri } from '../../../hooks/useJobFileUri';
@@ -23,6 +23,7 @@ interface Props {
 export const Ghost = ({ jobId, before, frame }: Props & { frame: Frame }) => {
   const uri = useJobFileUri(jobId, before.originalPath);
   const { percent, peeking } = useFade();
+  const [hasLoadError, setHasLoadError] = useState(false);
 
   // A landscape photo fills an upright viewfinder only on its side, however the phone is held.
   const landscape = before.width > before.height;
@@ -32,23 +33,34 @@ export const Ghost = ({ jobId, before, frame }: Props & { frame: Frame }) => {
   const room = onItsSide ? { width: frame.height, height: frame.width } : frame;
 
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center">
-      <View
-        role="img"
-        aria-label="Ghost of the before photo"
-        style={{ opacity: peeking ? 1 : percent / 100, transform: [{ rotate: `${turn}deg` }] }}>
-        <Picture uri={uri} size={fitInside(before, boxOf(room))} />
-      </View>
-      <View className="absolute inset-x-3 bottom-3 items-center gap-2">
-        {!heldAlike && (
-          <Cue
-            icon={landscape ? 'phone-rotate-landscape' : 'phone-rotate-portrait'}
-            text={landscape ? 'Hold the camera sideways' : 'Hold the camera upright'}
+    <>
+      <View className="pointer-events-none absolute inset-0 items-center justify-center">
+        <View
+          role="img"
+          aria-label="Ghost of the before photo"
+          style={{ opacity: peeking ? 1 : percent / 100, transform: [{ rotate: `${turn}deg` }] }}>
+          <Picture
+            uri={uri}
+            size={fitInside(before, boxOf(room))}
+            onError={() => setHasLoadError(true)}
           />
-        )}
-        <TurnCue target={before.bearingDeg} />
+        </View>
       </View>
-    </View>
+      <UprightLayer frame={frame}>
+        <View className="pointer-events-none absolute inset-x-1 bottom-3 items-center gap-2">
+          {hasLoadError && (
+            <Cue icon="image-broken-variant" text="The before photo can’t be opened" />
+          )}
+          {!heldAlike && (
+            <Cue
+              icon={landscape ? 'phone-rotate-landscape' : 'phone-rotate-portrait'}
+              text={landscape ? 'Hold the camera sideways' : 'Hold the camera upright'}
+            />
+          )}
+          <TurnCue target={before.bearingDeg} />
+        </View>
+      </UprightLayer>
+    </>
   );
 };
 

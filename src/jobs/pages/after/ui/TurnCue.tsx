@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components';
 import { useWorkspace } from '@/hooks';
+import { OVERLAY_MAX_FONT_SCALE } from '../../../components/camera/UprightLayer';
 import { arrivalsAt, turnToward } from '../../../helpers/bearing.helper';
 import { useHeading } from '../../../hooks/useHeading';
 
@@ -22,7 +23,11 @@ export const Cue = ({ icon, text, look = 'note' }: CueProps) => {
   return (
     <View className={`max-w-full flex-row items-center gap-2 rounded-3xl px-4 py-2.5 ${box}`}>
       <Icon name={icon} tone={tone} />
-      <Text variant={variant} tone={tone} className="shrink">
+      <Text
+        variant={variant}
+        tone={tone}
+        maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+        className="shrink">
         {text}
       </Text>
     </View>
