@@ -34,3 +34,5 @@ export const shootAfter = async (page: Page, stop: string, jpeg?: Buffer) => {
   await takePhoto(page, jpeg);
   await expect(pairImage(page)).toBeVisible();
 };
+
+export const getViewfinder = (page: Page) => page.getByRole('img', { name: /^Viewfinder/ });
