@@ -63,5 +63,18 @@ body,
 
 .sample-progress progress {
   width: 240px;
-  accent-color: #8eb021;
+  height: 8px;
+  margin-top: 20px;
+  overflow: hidden;
+  border-radius: 4px;
+  appearance: none;
+}
+
+.sample-progress ::-webkit-progress-bar {
+  background: #ffffff26;
+}
+
+.sample-progress ::-webkit-progress-value {
+  background: #8eb021;
+  transition: width 0.3s;
 }

@@ -8,7 +8,7 @@ export const PLAN_NAMES: Record<PaidPlan | 'none', string> = {
 };
 
 export const OFFERS: { plan: PaidPlan; per: string; terms: string }[] = [
-  { plan: 'weekly', per: 'a week', terms: 'Renews every week until you cancel' },
-  { plan: 'yearly', per: 'a year', terms: 'Renews every year until you cancel' },
+  { plan: 'weekly', per: 'a week', terms: 'Renews until you cancel' },
+  { plan: 'yearly', per: 'a year', terms: 'Renews until you cancel' },
   { plan: 'lifetime', per: 'once', terms: 'One payment, no renewal' },
 ];
