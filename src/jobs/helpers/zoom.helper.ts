@@ -24,6 +24,15 @@ export const WHOLE_PICTURE: Zoom = { scale: 1, x: 0.5, y: 0.5 };
 
 const LEAST_MAX_SCALE = 4;
 
+/** Android's canvas rejects a bitmap over 100 MB, at 4 bytes per pixel. */
+const MAX_BITMAP_PIXELS = 24e6;
+
+/** The size in pixels at which to decode an original while it is zoomed. */
+export const getDetailSize = ({ width, height }: Size): Size => {
+  const scale = Math.min(1, Math.sqrt(MAX_BITMAP_PIXELS / (width * height)));
+  return { width: Math.floor(width * scale), height: Math.floor(height * scale) };
+};
+
 export const clamp = (value: number, low: number, high: number): number => {
   'worklet';
   return Math.min(high, Math.max(low, value));

@@ -39,3 +39,23 @@ export const placePin = async (page: Page, { type, ...spot }: Spot & { type: str
   await typePicker(page).getByRole('button', { name: type }).click();
   await expect(markers).toHaveCount(before + 1);
 };
+
+/** The window coordinates of a marker's tip, after the marker's rotation. */
+const getMarkerTip = (page: Page, number: number) =>
+  pinMarker(page, number)
+    .locator('svg')
+    .evaluate((svg: SVGSVGElement) => {
+      const bottomCenter = new DOMPoint(svg.clientWidth / 2, svg.clientHeight);
+      const { x, y } = bottomCenter.matrixTransform(svg.getScreenCTM());
+      return { x, y };
+    });
+
+/** Waits until pin `number` points at `spot`, within 1.5 CSS pixels. */
+export const expectPinAt = (page: Page, number: number, spot: Spot) =>
+  expect
+    .poll(async () => {
+      const expected = await pointOf(page, spot);
+      const actual = await getMarkerTip(page, number);
+      return Math.hypot(actual.x - expected.x, actual.y - expected.y);
+    })
+    .toBeLessThan(1.5);

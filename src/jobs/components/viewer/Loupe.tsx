@@ -7,11 +7,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Spot } from '../../helpers/pin.helper';
 import { fittedBox, pointOf, shownBox } from '../../helpers/zoom.helper';
-import { Picture } from './Picture';
+import { FullDetail, Picture } from './Picture';
 import { Ring } from './SpotCrop';
-import type { Grip } from './usePhotoGestures';
+import type { PinDrag } from './usePhotoGestures';
 import type { Lens } from './useZoom';
 
 const SIZE = 104;
@@ -20,26 +19,26 @@ const LEAST_SCALE = 2;
 
 interface Props extends Pick<Lens, 'stage' | 'zoom'> {
   uri: string;
-  spots: SharedValue<Record<string, Spot>>;
-  grip: SharedValue<Grip | null>;
+  drag: SharedValue<PinDrag | null>;
+  isZoomed: boolean;
 }
 
 /** The finger that drags a pin hides its tip, so the far corner shows what the tip is on. */
-export const Loupe = ({ uri, stage, zoom, spots, grip }: Props) => {
+export const Loupe = ({ uri, stage, zoom, drag, isZoomed }: Props) => {
   const fitted = fittedBox(stage);
   const [shown, setShown] = useState(false);
   useAnimatedReaction(
-    () => grip.get()?.dragging ?? false,
+    () => drag.get() !== null,
     (now, before) => {
       if (now !== before) scheduleOnRN(setShown, now);
     }
   );
 
-  const spot = useDerivedValue(() => spots.get()[grip.get()?.pinId ?? ''] ?? { x: 0, y: 0 });
+  const spot = useDerivedValue(() => drag.get()?.spot ?? { x: 0, y: 0 });
   const placed = useAnimatedStyle(() => {
     const isLeft = pointOf(shownBox(stage, zoom.get()), spot.get()).x < stage.frame.width / 2;
     return {
-      opacity: grip.get() ? 1 : 0,
+      opacity: drag.get() ? 1 : 0,
       transform: [{ translateX: isLeft ? stage.frame.width - SIZE - MARGIN : MARGIN }],
     };
   });
@@ -60,6 +59,7 @@ export const Loupe = ({ uri, stage, zoom, spots, grip }: Props) => {
         <View className="flex-1 overflow-hidden rounded-full bg-band">
           <Animated.View style={[{ width: fitted.width, height: fitted.height }, magnified]}>
             <Picture uri={uri} size={fitted} />
+            {isZoomed && <FullDetail uri={uri} size={fitted} original={stage.picture} />}
           </Animated.View>
           <Ring x={SIZE / 2} y={SIZE / 2} />
           <View className="absolute inset-0 rounded-full border-2 border-white" />

@@ -9,7 +9,7 @@ import { Text, usePalette } from '@/components';
 import { MARKER_SIZE, markerAt } from '../../helpers/marker.helper';
 import type { Spot } from '../../helpers/pin.helper';
 import { shownBox } from '../../helpers/zoom.helper';
-import type { Grip } from './usePhotoGestures';
+import type { PinDrag } from './usePhotoGestures';
 import type { Lens } from './useZoom';
 
 /** A head in the middle of the square, whose outline ends in a tip at the bottom edge. */
@@ -35,21 +35,35 @@ export const PinBadge = ({ number }: { number: number }) => (
 
 interface Props extends Pick<Lens, 'stage' | 'zoom'>, Spot, Omit<ViewProps, 'style'> {
   spots: SharedValue<Record<string, Spot>>;
-  grip: SharedValue<Grip | null>;
+  pressedPinId: SharedValue<string | null>;
+  drag: SharedValue<PinDrag | null>;
   pinId: string;
   text: string;
 }
 
 /** A pin on the photo: the same size at any zoom, with its tip on the spot. */
-export const Marker = ({ stage, zoom, spots, grip, pinId, text, x, y, ...props }: Props) => {
+export const Marker = ({
+  stage,
+  zoom,
+  spots,
+  pressedPinId,
+  drag,
+  pinId,
+  text,
+  x,
+  y,
+  ...props
+}: Props) => {
   const { pin, white } = usePalette();
-  const head = useDerivedValue(() =>
-    markerAt(stage.frame, shownBox(stage, zoom.get()), spots.get()[pinId] ?? { x, y })
-  );
+  const head = useDerivedValue(() => {
+    const activeDrag = drag.get();
+    const spot = activeDrag?.pinId === pinId ? activeDrag.spot : spots.get()[pinId];
+    return markerAt(stage.frame, shownBox(stage, zoom.get()), spot ?? { x, y });
+  });
   const placed = useAnimatedStyle(() => {
     const at = head.get() ?? { x: -MARKER_SIZE, y: -MARKER_SIZE };
     return {
-      opacity: grip.get()?.pinId === pinId ? 0.7 : 1,
+      opacity: pressedPinId.get() === pinId ? 0.7 : 1,
       transform: [{ translateX: at.x - MARKER_SIZE / 2 }, { translateY: at.y - MARKER_SIZE / 2 }],
     };
   });

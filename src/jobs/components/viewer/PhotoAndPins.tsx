@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { IconButton, Row, ScrollBody, Text } from '@/components';
 import { useLayout } from '@/hooks';
 import type { Size } from '@/interfaces';
@@ -12,20 +12,24 @@ import { PinBadge } from './Marker';
 import { PinnedPhoto, type PinEditing } from './PinnedPhoto';
 import { useZoom, type Lens } from './useZoom';
 
-const LIST_WIDTH = 330;
+const LIST_WIDTH = 320;
+const MIN_TWO_COLUMN_WIDTH = 560;
+const MIN_BAND_HEIGHT = 60;
+/** In a shorter container the band scrolls with the list, which leaves the photo the full height. */
+const MIN_HEIGHT_FOR_FIXED_BAND = 480;
 
-/** On a phone a portrait photo takes all but what the band, the strip and a first pin need. */
-const frameFor = (photo: Size, room: Size, beside: boolean): Size => {
-  if (beside) return { width: room.width - LIST_WIDTH, height: room.height };
-  const tallest = room.height - clamp(room.height * 0.32, 150, 220);
-  const natural = (room.width * photo.height) / photo.width;
-  return { width: room.width, height: Math.round(clamp(natural, room.width / 2, tallest)) };
+/** In one column, the photo leaves space for the band, the thumbnails and part of the first pin. */
+const getSingleColumnFrame = (photo: Size, container: Size): Size => {
+  const maxHeight = container.height - clamp(container.height * 0.32, 170, 220);
+  const fullWidthHeight = (container.width * photo.height) / photo.width;
+  const height = Math.round(clamp(fullWidthHeight, container.width / 2, maxHeight));
+  return { width: container.width, height };
 };
 
 /** The zoom buttons are here and not on the photo, where they would hide a corner from pins. */
 const Band = ({ text, lens }: { text: string; lens: Lens }) => (
   <View className="flex-row gap-1.5 bg-band py-1.5 pl-3 pr-1.5">
-    <Text variant="tag" tone="white" className="flex-1 self-center">
+    <Text variant="tag" tone="white" maxFontSizeMultiplier={1.2} className="flex-1 self-center">
       {text}
     </Text>
     <IconButton
@@ -56,30 +60,43 @@ interface Props {
   below?: ReactNode;
 }
 
-const Arranged = ({ job, photo, room, above, below, ...events }: Props & { room: Size }) => {
+const MeasuredLayout = (props: Props & { container: Size }) => {
+  const { job, photo, container, above, below, editing, onOpenPin } = props;
   const { isTablet } = useLayout();
-  // A phone on its side has no height to share.
-  const beside = (isTablet || room.width > room.height) && room.width > LIST_WIDTH * 1.7;
-  const { width, height } = photo;
-  const frame = useMemo(
-    () => frameFor({ width, height }, room, beside),
-    [width, height, room, beside]
-  );
+  const isLandscape = container.width > container.height;
+  const isTwoColumn = (isTablet || isLandscape) && container.width >= MIN_TWO_COLUMN_WIDTH;
+  const isBandFixed = isTwoColumn && container.height >= MIN_HEIGHT_FOR_FIXED_BAND;
+  const [bandHeight, setBandHeight] = useState(MIN_BAND_HEIGHT);
+
+  const frame = isTwoColumn
+    ? {
+        width: container.width - LIST_WIDTH,
+        height: container.height - (isBandFixed ? bandHeight : 0),
+      }
+    : getSingleColumnFrame(photo, container);
   const lens = useZoom(photo, frame);
   const pins = useMemo(() => pinsOfPhoto(job, photo.id), [job, photo.id]);
+  const uri = useJobFileUri(job.id, photo.originalPath);
+  const band = <Band text={bandText(job, photo)} lens={lens} />;
 
   return (
-    <View className={`absolute inset-0 ${beside ? 'flex-row' : 'flex-col'}`}>
-      <PinnedPhoto
-        uri={useJobFileUri(job.id, photo.originalPath)}
-        label={`Photo of ${subjectOf(job, photo)}`}
-        lens={lens}
-        pins={pins}
-        {...events}
-      />
-      <ScrollBody className="flex-1">
-        <Band text={bandText(job, photo)} lens={lens} />
-        <View className="gap-2 px-4 pb-4 pt-2">
+    <View className={`absolute inset-0 ${isTwoColumn ? 'flex-row' : 'flex-col'}`}>
+      <View style={{ width: frame.width }}>
+        <PinnedPhoto
+          uri={uri}
+          label={`Photo of ${subjectOf(job, photo)}`}
+          lens={lens}
+          pins={pins}
+          editing={editing}
+          onOpenPin={onOpenPin}
+        />
+        {isBandFixed && (
+          <View onLayout={event => setBandHeight(event.nativeEvent.layout.height)}>{band}</View>
+        )}
+      </View>
+      <ScrollBody className={`flex-1 border-line ${isTwoColumn ? 'border-l' : 'border-l-0'}`}>
+        {!isBandFixed && band}
+        <View className={`gap-2 px-4 pb-4 ${isBandFixed ? 'pt-4' : 'pt-2'}`}>
           {above}
           {pins.map(pin => (
             <Row
@@ -87,7 +104,7 @@ const Arranged = ({ job, photo, room, above, below, ...events }: Props & { room:
               leading={<PinBadge number={pin.number} />}
               title={pin.label}
               subtitle={pin.note}
-              onPress={() => events.onOpenPin(pin.id)}
+              onPress={() => onOpenPin(pin.id)}
             />
           ))}
           {below}
@@ -99,15 +116,20 @@ const Arranged = ({ job, photo, room, above, below, ...events }: Props & { room:
 
 /** Fills its parent with a zoomable photo, its band and its pins: below it, or beside it. */
 export const PhotoAndPins = (props: Props) => {
-  const [room, setRoom] = useState<Size | null>(null);
+  const [container, setContainer] = useState<Size | null>(null);
+
+  const updateContainer = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A page below the top of the stack can report a height of 0.
+    if (layout.height === 0) return;
+    // A sheet's keyboard shortens the page too. Resizing the photo would decode the original again.
+    const isShortened = layout.width === container?.width && layout.height < container.height;
+    if (isShortened && props.editing?.isSheetOpen) return;
+    setContainer({ width: layout.width, height: layout.height });
+  };
+
   return (
-    <View
-      className="flex-1 overflow-hidden bg-page"
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A page that another covers can measure nothing.
-        if (layout.height > 0) setRoom({ width: layout.width, height: layout.height });
-      }}>
-      {room && <Arranged key={props.photo.id} {...props} room={room} />}
+    <View className="flex-1 overflow-hidden bg-page" onLayout={updateContainer}>
+      {container && <MeasuredLayout key={props.photo.id} {...props} container={container} />}
     </View>
   );
 };

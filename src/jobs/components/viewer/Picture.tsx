@@ -1,8 +1,6 @@
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 import type { Size } from '@/interfaces';
-
-/** Android refuses to draw a bitmap of more than 100 MB. */
-const MOST_PIXELS = 24e6;
+import { getDetailSize } from '../../helpers/zoom.helper';
 
 interface Props {
   uri: string;
@@ -27,19 +25,21 @@ export const Picture = ({ uri, size, onError }: Props & { onError?: () => void }
 );
 
 /**
- * The original's every pixel, to lie over a Picture that is zoomed. For iOS it is laid out at full
- * size and scaled down to fit; Android is told not to resize. Mount one at a time: 12 MP is 48 MB.
+ * A full-resolution overlay for a zoomed Picture. Mount it only while zoomed: 12 MP is 48 MB.
+ *
+ * iOS decodes at the layout size, so the view is laid out at full size and scaled down. Android
+ * (Fresco) caps a resized decode at 2048 px, so resizing is off unless the bitmap is too large to draw.
  */
 export const FullDetail = ({ uri, size, original }: Props & { original: Size }) => {
-  const share = Math.min(1, Math.sqrt(MOST_PIXELS / (original.width * original.height)));
-  const width = (original.width * share) / PixelRatio.get();
-  const height = (original.height * share) / PixelRatio.get();
+  const detailSize = getDetailSize(original);
+  const width = detailSize.width / PixelRatio.get();
+  const height = detailSize.height / PixelRatio.get();
   return (
     <Image
       aria-hidden
       source={{ uri }}
       resizeMode="stretch"
-      resizeMethod={share === 1 ? 'none' : 'resize'}
+      resizeMethod={detailSize.width < original.width ? 'resize' : 'none'}
       fadeDuration={0}
       style={[styles.over, { width, height, transform: [{ scale: size.width / width }] }]}
     />

@@ -14,8 +14,9 @@ import { usePhotoGestures } from './usePhotoGestures';
 import type { Lens } from './useZoom';
 
 export interface PinEditing {
-  /** The spot that waits for its type. */
+  /** The position of a pin that has no type yet, or is being saved. */
   newSpot: Spot | null;
+  isSheetOpen: boolean;
   onTapSpot: (spot: Spot) => void;
   /** Rejects when the pin stays where it was. */
   onMovePin: (pin: NumberedPin, to: Spot) => Promise<unknown>;
@@ -60,7 +61,7 @@ export const PinnedPhoto = ({ uri, label, lens, pins, onOpenPin, editing }: Prop
   };
 
   const canEdit = editing && !unreadable;
-  const { gesture, grip } = usePhotoGestures({
+  const { gesture, pressedPinId, drag } = usePhotoGestures({
     stage,
     zoom,
     spots,
@@ -79,19 +80,28 @@ export const PinnedPhoto = ({ uri, label, lens, pins, onOpenPin, editing }: Prop
     };
   });
 
-  const live = { stage, zoom, spots, grip };
+  const markerProps = { stage, zoom, spots, pressedPinId, drag };
+  const isZoomed = lens.depth !== 'whole';
   const size = { width, height };
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} className="overflow-hidden bg-band" style={stage.frame}>
+      <View
+        collapsable={false}
+        className="overflow-hidden bg-band"
+        style={stage.frame}
+        // Suppresses a browser's emulated click, which would hit the sheet that the tap opened.
+        onTouchEnd={event => event.cancelable && event.preventDefault()}>
         <Animated.View accessible role="img" aria-label={label} style={[size, placed]}>
           <Picture uri={uri} size={size} onError={onError} />
-          {lens.depth !== 'whole' && <FullDetail uri={uri} size={size} original={stage.picture} />}
+          {isZoomed && <FullDetail uri={uri} size={size} original={stage.picture} />}
         </Animated.View>
+        {editing?.newSpot && (
+          <Marker {...markerProps} {...editing.newSpot} aria-hidden pinId="" text="?" />
+        )}
         {pins.map(pin => (
           <Marker
             key={pin.id}
-            {...live}
+            {...markerProps}
             pinId={pin.id}
             x={pin.x}
             y={pin.y}
@@ -104,12 +114,10 @@ export const PinnedPhoto = ({ uri, label, lens, pins, onOpenPin, editing }: Prop
             accessibilityHint={`${pin.label}. ${areaOf(pin)} of the photo.`}
             accessibilityActions={[{ name: 'activate' }]}
             onAccessibilityAction={() => onOpenPin(pin.id)}
+            onAccessibilityTap={() => onOpenPin(pin.id)}
           />
         ))}
-        {editing?.newSpot && (
-          <Marker {...live} {...editing.newSpot} aria-hidden pinId="" text="?" />
-        )}
-        {canEdit && <Loupe {...live} uri={uri} />}
+        {canEdit && <Loupe uri={uri} stage={stage} zoom={zoom} drag={drag} isZoomed={isZoomed} />}
         {unreadable && <Unreadable />}
       </View>
     </GestureDetector>

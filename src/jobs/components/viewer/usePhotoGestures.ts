@@ -12,110 +12,110 @@ import type { Spot } from '../../helpers/pin.helper';
 import { isNear, panned, pointOf, shownBox, spotAt, zoomed } from '../../helpers/zoom.helper';
 import type { Lens } from './useZoom';
 
-/** A gloved finger rolls and lingers. Within these it has still tapped where it came down. */
-const WOBBLE = 18;
-const SLOWEST_TAP_MS = 3000;
-/** A flick carries the picture as far as its speed would in this many seconds. */
-const GLIDE_S = 0.1;
-const GLIDE = { duration: 300, easing: Easing.out(Easing.cubic) };
+/** Sized for gloves: a touch within both limits is a tap at its start point. */
+const TOUCH_SLOP = 18;
+const MAX_TAP_DURATION_MS = 3000;
+/** A fling pans by the release velocity times this many seconds. */
+const FLING_PROJECTION_S = 0.1;
+const FLING_TIMING = { duration: 300, easing: Easing.out(Easing.cubic) };
 
-/** The pin under the finger, and where it was when the finger came down. */
-export interface Grip {
+/** The pin being dragged, and its unsaved position. */
+export interface PinDrag {
   pinId: string;
-  from: Spot;
-  dragging: boolean;
+  spot: Spot;
 }
 
 interface Options extends Pick<Lens, 'stage' | 'zoom'> {
-  /** Where each pin is drawn, by id. A drag changes it. */
+  /** Pin positions by id. A drop updates it optimistically. */
   spots: SharedValue<Record<string, Spot>>;
   onTapPin: (pinId: string) => void;
   onTapSpot?: (spot: Spot) => void;
+  /** Without it, a drag that starts on a pin pans the photo. */
   onDropPin?: (pinId: string, spot: Spot) => void;
 }
 
 /**
- * Every touch on the photo. The markers take none themselves, so a pinch may start on one, and
- * where they overlap the nearest wins. There is no double tap for a tap to wait on.
+ * Handles every touch on the photo. Markers are hit-tested here, so a pinch may start on one, and
+ * the nearest of overlapping markers wins. There is no double tap, which would delay single taps.
  */
 export const usePhotoGestures = (options: Options) => {
   const { stage, zoom, spots, onTapPin, onTapSpot, onDropPin } = options;
-  const down = useSharedValue({ x: 0, y: 0 });
-  const oneFinger = useSharedValue(true);
-  const grip = useSharedValue<Grip | null>(null);
+  const startPoint = useSharedValue({ x: 0, y: 0 });
+  const isMultiTouch = useSharedValue(false);
+  const pressedPinId = useSharedValue<string | null>(null);
+  /** From the pointer to the pressed pin's tip, in points. */
+  const tipOffset = useSharedValue({ x: 0, y: 0 });
+  const drag = useSharedValue<PinDrag | null>(null);
 
-  const pinUnderFinger = () => {
+  const findPinAtStartPoint = () => {
     'worklet';
-    return markerUnder(stage.frame, shownBox(stage, zoom.get()), spots.get(), down.get());
+    return markerUnder(stage.frame, shownBox(stage, zoom.get()), spots.get(), startPoint.get());
   };
 
-  const drawPinAt = (pinId: string, spot: Spot) => {
+  const releasePin = () => {
     'worklet';
-    spots.set({ ...spots.get(), [pinId]: spot });
-  };
-
-  const letGo = () => {
-    'worklet';
-    const held = grip.get();
-    if (held?.dragging) drawPinAt(held.pinId, held.from);
-    grip.set(null);
+    pressedPinId.set(null);
+    drag.set(null);
   };
 
   const tap = useTapGesture({
-    maxDistance: WOBBLE,
-    maxDuration: SLOWEST_TAP_MS,
+    maxDistance: TOUCH_SLOP,
+    maxDuration: MAX_TAP_DURATION_MS,
     shouldCancelWhenOutside: false,
     onActivate: () => {
-      if (!oneFinger.get()) return;
-      const pinId = pinUnderFinger();
-      const shown = shownBox(stage, zoom.get());
+      if (isMultiTouch.get()) return;
+      // The pan may already have finalized and cleared `pressedPinId`.
+      const pinId = findPinAtStartPoint();
+      const imageBox = shownBox(stage, zoom.get());
       if (pinId) scheduleOnRN(onTapPin, pinId);
-      else if (onTapSpot && isNear(shown, down.get(), WOBBLE / 2)) {
-        scheduleOnRN(onTapSpot, spotAt(shown, down.get()));
+      else if (onTapSpot && isNear(imageBox, startPoint.get(), TOUCH_SLOP / 2)) {
+        scheduleOnRN(onTapSpot, spotAt(imageBox, startPoint.get()));
       }
     },
   });
 
   const pan = usePanGesture({
-    minDistance: WOBBLE,
+    minDistance: TOUCH_SLOP,
     averageTouches: true,
     onTouchesDown: ({ numberOfTouches }) => {
-      oneFinger.set(numberOfTouches === 1);
-      if (numberOfTouches > 1) letGo();
+      isMultiTouch.set(numberOfTouches > 1);
+      if (numberOfTouches > 1) releasePin();
     },
     onBegin: ({ x, y }) => {
-      // Setting it stops a glide under the finger.
+      // Assigning a value cancels a running fling animation.
       zoom.set({ ...zoom.get() });
-      down.set({ x, y });
-      const pinId = pinUnderFinger();
-      const from = pinId && spots.get()[pinId];
-      grip.set(from ? { pinId, from, dragging: false } : null);
+      startPoint.set({ x, y });
+      const pinId = findPinAtStartPoint();
+      const spot = pinId && spots.get()[pinId];
+      if (!spot) return;
+      const tip = pointOf(shownBox(stage, zoom.get()), spot);
+      tipOffset.set({ x: tip.x - x, y: tip.y - y });
+      pressedPinId.set(pinId);
     },
     onActivate: () => {
-      const held = grip.get();
-      grip.set(held && onDropPin && oneFinger.get() ? { ...held, dragging: true } : null);
+      if (!onDropPin || isMultiTouch.get()) releasePin();
     },
     onUpdate: ({ x, y, changeX, changeY }) => {
-      const held = grip.get();
-      if (!held) return zoom.set(panned(stage, zoom.get(), { x: changeX, y: changeY }));
-      const shown = shownBox(stage, zoom.get());
-      const tip = pointOf(shown, held.from);
-      const moved = { x: tip.x + x - down.get().x, y: tip.y + y - down.get().y };
-      drawPinAt(held.pinId, spotAt(shown, moved));
-    },
-    onDeactivate: ({ canceled, velocityX, velocityY }) => {
-      if (canceled || !oneFinger.get()) return;
-      const held = grip.get();
-      const dropped = held && spots.get()[held.pinId];
-      if (dropped && onDropPin) {
-        grip.set(null);
-        scheduleOnRN(onDropPin, held.pinId, dropped);
+      const pinId = pressedPinId.get();
+      if (pinId) {
+        const tip = { x: x + tipOffset.get().x, y: y + tipOffset.get().y };
+        drag.set({ pinId, spot: spotAt(shownBox(stage, zoom.get()), tip) });
       } else {
-        const flick = { x: velocityX * GLIDE_S, y: velocityY * GLIDE_S };
-        zoom.set(withTiming(panned(stage, zoom.get(), flick), GLIDE));
+        zoom.set(panned(stage, zoom.get(), { x: changeX, y: changeY }));
       }
     },
-    onFinalize: letGo,
+    onDeactivate: ({ canceled, velocityX, velocityY }) => {
+      if (canceled || isMultiTouch.get()) return;
+      const drop = drag.get();
+      if (drop && onDropPin) {
+        spots.set({ ...spots.get(), [drop.pinId]: drop.spot });
+        scheduleOnRN(onDropPin, drop.pinId, drop.spot);
+      } else {
+        const offset = { x: velocityX * FLING_PROJECTION_S, y: velocityY * FLING_PROJECTION_S };
+        zoom.set(withTiming(panned(stage, zoom.get(), offset), FLING_TIMING));
+      }
+    },
+    onFinalize: releasePin,
   });
 
   const pinch = usePinchGesture({
@@ -123,5 +123,6 @@ export const usePhotoGestures = (options: Options) => {
       zoom.set(zoomed(stage, zoom.get(), scaleChange, { x: focalX, y: focalY })),
   });
 
-  return { gesture: useCompetingGestures(tap, useSimultaneousGestures(pan, pinch)), grip };
+  const gesture = useCompetingGestures(tap, useSimultaneousGestures(pan, pinch));
+  return { gesture, pressedPinId, drag };
 };

@@ -10,7 +10,10 @@ const NEARLY = 1.01;
 
 /** How a picture is zoomed in its frame. React hears only of `depth`, not of each movement. */
 export const useZoom = ({ width, height }: Size, frame: Size) => {
-  const stage = useMemo(() => ({ picture: { width, height }, frame }), [width, height, frame]);
+  const stage = useMemo(
+    () => ({ picture: { width, height }, frame: { width: frame.width, height: frame.height } }),
+    [width, height, frame.width, frame.height]
+  );
   const zoom = useSharedValue(WHOLE_PICTURE);
   const [depth, setDepth] = useState<'whole' | 'closer' | 'closest'>('whole');
 

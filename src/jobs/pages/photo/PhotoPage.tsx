@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton, Screen } from '@/components';
 import { STOP_NAMES } from '@/constants/trade';
@@ -15,6 +15,9 @@ import { LockBanner } from './ui/LockBanner';
 import { PhotoMenu } from './ui/PhotoMenu';
 import { PhotoStrip } from './ui/PhotoStrip';
 import { PinEditor } from './ui/PinEditor';
+
+/** At a font scale of 1. A narrower header truncates the full hint. */
+const FULL_HINT_MIN_WIDTH = 350;
 
 interface Props {
   job: Job;
@@ -44,6 +47,7 @@ const NextStep = ({ job }: { job: Job }) => {
 
 const EditablePhoto = ({ stopId, ...props }: Props & { stopId: string }) => {
   const { job, photo, onDetails } = props;
+  const { width, fontScale } = useWindowDimensions();
   const stack = useStack();
   // The camera opens over this page, so that closing it comes back here.
   const shoot = (retakeOf?: string) =>
@@ -51,7 +55,11 @@ const EditablePhoto = ({ stopId, ...props }: Props & { stopId: string }) => {
   return (
     <Screen
       title={subjectOf(job, photo)}
-      subtitle="Tap the photo to pin damage"
+      subtitle={
+        width / fontScale < FULL_HINT_MIN_WIDTH
+          ? 'Tap to pin damage'
+          : 'Tap the photo to pin damage'
+      }
       scrolls={false}
       trailing={
         <PhotoMenu

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, IconTile, Sheet, SideBySide, Text, type IconName } from '@/components';
+import { Button, IconTile, Sheet, SideBySide, Text, toast, type IconName } from '@/components';
 import { dotted } from '@/helpers/text.helper';
 import { formatMoment } from '@/helpers/time.helper';
 import { formatBearing, formatBytes, formatFix } from '@/helpers/units.helper';
@@ -9,6 +9,7 @@ import { useSettings } from '@/profile/ui';
 import type { Photo } from '@/storage';
 import { checkPhoto } from '../../../actions/check-photo.action';
 import { finishStamps } from '../../../actions/stamp-photos.action';
+import { findPhoto } from '../../../helpers/shot.helper';
 import { HandoverSheet } from './HandoverSheet';
 import { Verdict } from './Verdict';
 
@@ -48,7 +49,13 @@ export const DetailsSheet = ({ jobId, photo, onClose }: Props) => {
   const { dateOrder, lengthUnit } = useSettings();
   const [wantsCopy, setWantsCopy] = useState(false);
   const check = useAction(checkPhoto);
-  const stamping = useAction(finishStamps);
+  const stamping = useAction(finishStamps, {
+    onSuccess: job => {
+      if (!findPhoto(job, photo.id)?.stamp) {
+        toast('error', 'There is no handover copy: the original is missing or damaged.');
+      }
+    },
+  });
   const { fix, bearingDeg, stamp } = photo;
 
   const openCopy = () => {
@@ -69,7 +76,6 @@ export const DetailsSheet = ({ jobId, photo, onClose }: Props) => {
           <SideBySide>
             <Button
               title="Handover copy"
-              icon="image-text"
               variant="outline"
               size="md"
               busy={stamping.isPending}
@@ -77,7 +83,6 @@ export const DetailsSheet = ({ jobId, photo, onClose }: Props) => {
             />
             <Button
               title="Check hash"
-              icon="shield-search"
               size="md"
               busy={check.isPending}
               onPress={() => check.mutate({ jobId, photo })}

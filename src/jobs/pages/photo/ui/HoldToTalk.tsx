@@ -60,6 +60,8 @@ export const HoldToTalk = ({ dictate }: { dictate: () => Dictation }) => {
           accessibilityHint="Double-tap to start, and again to stop."
           accessibilityActions={[{ name: 'activate' }]}
           onAccessibilityAction={listening ? stop : start}
+          // VoiceOver's double tap emits this event and not the `activate` action.
+          onAccessibilityTap={listening ? stop : start}
           className={`min-h-16 flex-row items-center justify-center gap-2 rounded-xl px-4 py-1 ${listening ? 'bg-pin' : 'bg-accent'}`}>
           <Icon
             name={listening ? 'waveform' : 'microphone'}

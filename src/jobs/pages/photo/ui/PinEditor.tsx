@@ -6,6 +6,7 @@ import type { Job, Photo } from '@/storage';
 import { placePin } from '../../../actions/place-pin.action';
 import { PhotoAndPins } from '../../../components/viewer/PhotoAndPins';
 import { pinsOfPhoto, type Spot } from '../../../helpers/pin.helper';
+import { useCanDictate } from '../../../hooks/useCanDictate';
 import { useDamageTypes } from '../../../hooks/useDamageTypes';
 import { useMovePin } from '../../../hooks/useMovePin';
 import { AreaSheet } from './AreaSheet';
@@ -29,8 +30,9 @@ export const PinEditor = ({ job, photo, above }: Props) => {
   const close = () => setSheet(null);
   const askForType = (spot: Spot) => setSheet({ for: 'type', spot });
 
-  // Read ahead, so that the picker opens with its list.
+  // Prefetched, so that the sheets open at their final height.
   useDamageTypes();
+  useCanDictate();
   const movePin = useMovePin(jobId);
   const place = useAction(placePin, {
     onSuccess: ({ label }) => {
@@ -42,6 +44,7 @@ export const PinEditor = ({ job, photo, above }: Props) => {
   const pins = pinsOfPhoto(job, photo.id);
   const openPin = sheet?.for === 'pin' && pins.find(({ id }) => id === sheet.pinId);
   const newSpot = sheet?.for === 'type' ? sheet.spot : null;
+  const savingSpot = place.isPending ? { x: place.variables.x, y: place.variables.y } : null;
 
   return (
     <>
@@ -49,7 +52,12 @@ export const PinEditor = ({ job, photo, above }: Props) => {
         job={job}
         photo={photo}
         onOpenPin={pinId => setSheet({ for: 'pin', pinId })}
-        editing={{ newSpot, onTapSpot: askForType, onMovePin: movePin }}
+        editing={{
+          newSpot: newSpot ?? savingSpot,
+          isSheetOpen: sheet !== null,
+          onTapSpot: askForType,
+          onMovePin: movePin,
+        }}
         above={above}
         below={
           <>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { askToDiscard, Button, Field, Sheet, SideBySide } from '@/components';
-import { useAction, useWorkspace } from '@/hooks';
+import { useAction, useLayout, useWorkspace } from '@/hooks';
 import type { Photo } from '@/storage';
 import { editPin } from '../../../actions/edit-pin.action';
 import { PinBadge } from '../../../components/viewer/Marker';
@@ -38,6 +38,7 @@ interface Props {
 
 export const PinSheet = ({ jobId, photo, pin, onClose }: Props) => {
   const draft = noteDraftOf(useWorkspace(), jobId, pin);
+  const { isNarrow } = useLayout();
   const [changingType, setChangingType] = useState(false);
   const edit = useAction(editPin);
   const remove = useDeletePin();
@@ -79,7 +80,7 @@ export const PinSheet = ({ jobId, photo, pin, onClose }: Props) => {
       onClose={close}
       footer={<Button title="Done" onPress={close} />}>
       <View className="flex-row gap-3">
-        <SpotCrop {...crop} size={106} />
+        <SpotCrop {...crop} size={isNarrow ? 72 : 106} />
         <NoteField draft={draft} />
       </View>
       <HoldToTalk dictate={draft.dictate} />
