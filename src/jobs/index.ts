@@ -1,5 +1,11 @@
 // Records
-export { jobFile, jobSpec, listJobIds, listMonths } from './api/job-paths.api';
+export {
+  jobFile,
+  JOBS_CACHE_DIRECTORY,
+  jobSpec,
+  listJobIds,
+  listMonths,
+} from './api/job-paths.api';
 export { finishDeletions, readJob, updateJob } from './api/jobs.api';
 export { listJobs } from './api/summaries.api';
 export { refuseIfLocked } from './helpers/job-rules.helper';

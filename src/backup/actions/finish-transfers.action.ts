@@ -1,4 +1,5 @@
 import { formatDateTime } from '@/helpers/time.helper';
+import { JOBS_CACHE_DIRECTORY } from '@/jobs';
 import { changeSettings } from '@/profile';
 import type { Notice, Workspace } from '@/storage';
 import { clearAway, SCRATCH } from '../api/scratch.api';
@@ -23,11 +24,11 @@ const CUT_OFF = {
   },
 } satisfies Record<string, Notice>;
 
-const welcomeBack = async (workspace: Workspace, note: string) => {
+const completeRestore = async (workspace: Workspace, manifestPath: string) => {
   const paragraphs: string[] = [];
   try {
     const manifest = manifestSchema.parse(
-      JSON.parse(await workspace.services.files.readText(note))
+      JSON.parse(await workspace.services.files.readText(manifestPath))
     );
     const { createdAt, flaws, settings } = manifest;
     paragraphs.push(
@@ -37,7 +38,7 @@ const welcomeBack = async (workspace: Workspace, note: string) => {
       flaws.length === 0
         ? 'Every photo and seal matches its hash.'
         : [
-            'These were already like this when the backup was made:',
+            'These problems date from before the backup:',
             ...shortened(flaws.map(describeFlaw)),
           ].join('\n• ')
     );
@@ -51,14 +52,19 @@ const welcomeBack = async (workspace: Workspace, note: string) => {
 /** At launch: completes a restore that has just switched over, or clears up after a crash. */
 export const finishTransfers = async (workspace: Workspace): Promise<void> => {
   const { dataFolder, services } = workspace;
-  const note = `${dataFolder}/${JUST_RESTORED}`;
+  const manifestPath = `${dataFolder}/${JUST_RESTORED}`;
   const [restored, restoring, backingUp] = await Promise.all(
-    [note, SCRATCH.restore, SCRATCH.backup].map(path => services.files.exists(path))
+    [manifestPath, SCRATCH.restore, SCRATCH.backup].map(path => services.files.exists(path))
   );
 
-  if (restored) await welcomeBack(workspace, note);
-  else if (restoring) workspace.tell(CUT_OFF.restore);
-  if (restored || restoring) await clearAway(workspace, SCRATCH.restore, note);
+  if (restored) {
+    await completeRestore(workspace, manifestPath);
+    // The cached thumbnails and paired images were rendered from the replaced data.
+    await clearAway(workspace, SCRATCH.restore, JOBS_CACHE_DIRECTORY, manifestPath);
+  } else if (restoring) {
+    workspace.tell(CUT_OFF.restore);
+    await clearAway(workspace, SCRATCH.restore);
+  }
 
   if (backingUp) {
     workspace.tell(CUT_OFF.backup);

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { finishStamps, jobFile, listJobs, placePin, readDamageTypes, readJob } from '@/jobs';
+import { thumbnailPath } from '@/jobs/api/photo-files.api';
 import { changeSettings, readProfile, settingsOf } from '@/profile';
 import { readRecord } from '@/waivers';
 import { addJob, PROFILE, relaunch, setUpApp } from '../../../test/support/app';
@@ -97,6 +98,17 @@ test('it names the jobs that would be lost, and the later work in those that it 
     signatures: 2,
   });
   expect(await readAllJobs(await restoreNewest(app))).toEqual(backedUp);
+});
+
+test('a restore removes the thumbnails of the replaced jobs', async () => {
+  const app = await setUpApp();
+  await makeBackup(app);
+  const job = await addJob(app);
+  const thumbnail = thumbnailPath(job.id, (await addPhoto(app, job)).id);
+  expect(await app.services.files.exists(thumbnail)).toBe(true);
+
+  const restored = await restoreNewest(app);
+  expect(await restored.services.files.exists(thumbnail)).toBe(false);
 });
 
 test('a stamp that was made after the backup is no loss', async () => {

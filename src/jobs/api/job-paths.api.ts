@@ -17,8 +17,10 @@ export const jobSpec = (dataFolder: string, jobId: string): DocumentSpec<Job> =>
 export const jobFile = (workspace: Workspace, jobId: string, path: string): string =>
   `${jobSpec(workspace.dataFolder, jobId).folder}/${path}`;
 
+export const JOBS_CACHE_DIRECTORY = 'cache/jobs';
+
 /** For a job's thumbnails and paired images. */
-export const jobCacheFolder = (jobId: string): string => `cache/jobs/${jobId}`;
+export const jobCacheFolder = (jobId: string): string => `${JOBS_CACHE_DIRECTORY}/${jobId}`;
 
 const foldersIn = async (files: FileService, folder: string) =>
   (await files.list(folder)).filter(entry => entry.isFolder).map(entry => entry.name);
