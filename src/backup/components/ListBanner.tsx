@@ -10,8 +10,8 @@ export const ListBanner = ({ lines, ...banner }: Props) =>
   lines.length > 0 && (
     <Banner {...banner}>
       <View role="list" className="gap-2 rounded-lg bg-card p-3">
-        {shortened(lines).map((line, place) => (
-          <View role="listitem" key={place}>
+        {shortened(lines).map((line, index) => (
+          <View role="listitem" key={index}>
             <Text variant="label">{line}</Text>
           </View>
         ))}

@@ -13,15 +13,18 @@ import type { StoredBackup } from '../api/folder.api';
 import type { Losses } from '../api/losses.api';
 import { useTransfer } from './useTransfer';
 
-const confirm = ({ jobs, laterWork, signatures }: Losses, isNewPhone: boolean) => {
+const REPLACE_MESSAGE =
+  'The backup replaces your jobs, profile, templates, damage types and settings. This can’t be undone.';
+
+const confirmRestore = ({ jobs, laterWork, signatures }: Losses, isNewPhone: boolean) => {
   const warnings = [
     jobs.length > 0 && `${countOf(jobs.length, 'job')} will be lost.`,
     laterWork.length > 0 && `${countOf(laterWork.length, 'job')} will lose later work.`,
     signatures > 0 && `That includes ${countOf(signatures, 'signed waiver')}.`,
   ].filter(Boolean);
-  const loses = warnings.length > 0;
+  const hasLosses = warnings.length > 0;
   return ask(
-    isNewPhone && !loses
+    isNewPhone && !hasLosses
       ? {
           title: 'Restore this backup?',
           message: 'Its jobs, profile, templates and settings will be put on this phone.',
@@ -29,13 +32,10 @@ const confirm = ({ jobs, laterWork, signatures }: Losses, isNewPhone: boolean) =
         }
       : {
           title: 'Replace everything on this phone?',
-          message: [
-            ...warnings,
-            'Your jobs, profile, templates, damage types and settings become those of the backup. This can’t be undone.',
-          ].join(' '),
+          message: hasLosses ? `${warnings.join(' ')}\n\n${REPLACE_MESSAGE}` : REPLACE_MESSAGE,
           yes: 'Replace and restore',
           danger: true,
-          acknowledge: loses ? 'I understand that this work will be lost' : undefined,
+          acknowledge: hasLosses ? 'I understand that this work will be lost' : undefined,
         }
   );
 };
@@ -60,7 +60,7 @@ export const useRestore = () => {
   const restore = async () => {
     if (!opened || isAsking) return;
     setAsking(true);
-    const agreed = await confirm(opened.losses, isNewPhone);
+    const agreed = await confirmRestore(opened.losses, isNewPhone);
     setAsking(false);
     if (!agreed) return;
     await run(async watcher => {

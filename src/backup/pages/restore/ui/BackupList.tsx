@@ -23,7 +23,10 @@ const whyEmpty = ({ data, error }: BackupFolder['query']) => {
     };
   }
   return data.reachable
-    ? { title: 'No backups here', message: `${data.name} has no backup in it. Try another folder.` }
+    ? {
+        title: 'No backups here',
+        message: `The folder “${data.name}” holds no backup. Try another.`,
+      }
     : { title: 'Choose the folder again', message: FOLDER_GONE };
 };
 
@@ -44,14 +47,14 @@ export const BackupList = ({ disabled, onOpen }: Props) => {
     <>
       <FolderRow folder={folder} disabled={disabled} />
       <Section title="Choose a backup">
-        {query.data.backups.map((backup, place) => (
+        {query.data.backups.map((backup, index) => (
           <Row
             key={backup.name}
             icon={backup.madeAt ? 'archive-outline' : 'folder-zip-outline'}
             title={backup.madeAt ? formatDateTime(backup.madeAt, dateOrder) : backup.name}
             // A cloud folder may not know the size of a file that it has yet to download.
             subtitle={dotted(
-              place === 0 && backup.madeAt && 'Newest',
+              index === 0 && backup.madeAt && 'Newest',
               backup.size > 0 && formatBytes(backup.size)
             )}
             disabled={disabled}

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { Banner, Card, IconTile, Text } from '@/components';
-import { countOf, dotted } from '@/helpers/text.helper';
+import { countOf } from '@/helpers/text.helper';
 import { formatDateTime } from '@/helpers/time.helper';
-import { formatBytes } from '@/helpers/units.helper';
 import { useSettings } from '@/profile/ui';
 import type { OpenedBackup } from '../../../actions/restore.action';
 import { ListBanner } from '../../../components/ListBanner';
@@ -10,7 +9,12 @@ import { contentsOf, describeFlaw } from '../../../helpers/manifest.helper';
 
 export const BackupPreview = ({ manifest, losses }: OpenedBackup) => {
   const { dateOrder } = useSettings();
-  const { jobs, locked, photos, bytes } = contentsOf(manifest);
+  const { jobs, locked, photos } = contentsOf(manifest);
+  const totals = [
+    { count: jobs, label: jobs === 1 ? 'Job' : 'Jobs' },
+    { count: locked, label: 'Locked' },
+    { count: photos, label: photos === 1 ? 'Photo' : 'Photos' },
+  ];
 
   return (
     <>
@@ -21,13 +25,13 @@ export const BackupPreview = ({ manifest, losses }: OpenedBackup) => {
             <Text role="heading" variant="strong">
               {formatDateTime(manifest.createdAt, dateOrder)}
             </Text>
-            <Text variant="caption" tone="muted">
-              {dotted(manifest.businessName, formatBytes(bytes))}
+            <Text variant="caption" tone="muted" numberOfLines={2}>
+              {manifest.businessName ?? 'No business profile'}
             </Text>
           </View>
         </View>
         <View className="flex-row border-t border-line pt-3">
-          {Object.entries({ Jobs: jobs, Locked: locked, Photos: photos }).map(([label, count]) => (
+          {totals.map(({ label, count }) => (
             <View key={label} accessible className="flex-1 items-center">
               <Text variant="heading">{count}</Text>
               <Text variant="caption" tone="muted">
@@ -49,7 +53,7 @@ export const BackupPreview = ({ manifest, losses }: OpenedBackup) => {
       <ListBanner
         tone="danger"
         title={`${countOf(losses.laterWork.length, 'job')} would lose later work`}
-        message="In this backup, but without what is named here."
+        message="Added or changed since this backup."
         lines={losses.laterWork}
       />
       <ListBanner
