@@ -1,9 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
-import { open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { appendFile, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { codedError, codeOf, messageOf } from '@/helpers/errors.helper';
+import { codedError, messageOf } from '@/helpers/errors.helper';
 import type {
   BackupFolderFault,
   BackupFolderService,
@@ -24,32 +24,35 @@ interface FolderState {
 
 const fault = codedError<BackupFolderFault>;
 
-const copy = async (from: string, to: string, { onProgress, signal }: TransferOptions = {}) => {
-  const handles = [];
+const copyChunks = async (
+  sourcePath: string,
+  appendChunk: (chunk: Uint8Array) => Promise<void>,
+  { onProgress, signal }: TransferOptions = {}
+) => {
+  let source;
   try {
-    const source = await open(from, 'r');
-    handles.push(source);
-    const target = await open(to, 'w');
-    handles.push(target);
+    source = await open(sourcePath, 'r');
     const { size } = await source.stat();
     const chunk = new Uint8Array(Math.min(size, CHUNK_BYTES));
-    for (let copied = 0; ;) {
-      if (signal?.aborted) throw fault('cancelled', 'The copy was canceled.');
+    let copiedBytes = 0;
+    // Runs at least once, so that an empty source creates an empty target.
+    do {
+      if (signal?.aborted) break;
       const { bytesRead } = await source.read(chunk, 0, chunk.length);
-      if (bytesRead === 0) return;
-      await target.writeFile(chunk.subarray(0, bytesRead));
-      copied += bytesRead;
-      onProgress?.(copied / size);
-    }
+      await appendChunk(chunk.subarray(0, bytesRead));
+      copiedBytes += chunk.length;
+      onProgress?.(Math.min(1, copiedBytes / (size || 1)));
+    } while (copiedBytes < size);
   } catch (error) {
-    throw codeOf(error) === 'cancelled' ? error : fault('failed', messageOf(error));
+    throw fault(/no space left/i.test(messageOf(error)) ? 'full' : 'failed', messageOf(error));
   } finally {
-    await Promise.all(handles.map(handle => handle.close()));
+    await source?.close();
   }
+  if (signal?.aborted) throw fault('cancelled', 'The copy was canceled.');
 };
 
 /** A real folder outside the app, which a test steers with `set`. None is chosen at first. */
-export const createBackupFolder = (files: Pick<FileService, 'uri'>) => {
+export const createBackupFolder = (files: FileService) => {
   const state: FolderState = { folder: 'ok', picker: 'chooses', chosen: false };
   let own: string | undefined;
 
@@ -84,13 +87,18 @@ export const createBackupFolder = (files: Pick<FileService, 'uri'>) => {
       if (state.folder === 'full') throw fault('full', 'The folder has no room left.');
       const partial = `${target}.partial`;
       try {
-        await copy(onDisk(path), partial, options);
+        await copyChunks(onDisk(path), chunk => appendFile(partial, chunk), options);
         await rename(partial, target);
       } finally {
         await rm(partial, { force: true });
       }
     },
-    take: async (name, path, options) => copy(join(reach(), name), onDisk(path), options),
+    // Writes through `files`, so that injected crashes and a full disk apply to the copy.
+    take: async (name, path, options) => {
+      const sourcePath = join(reach(), name);
+      await files.remove(path);
+      await copyChunks(sourcePath, chunk => files.appendBytes(path, chunk), options);
+    },
     remove: async name => rm(join(reach(), name), { force: true }),
   };
 

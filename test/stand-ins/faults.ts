@@ -13,6 +13,7 @@ interface Write {
 export const withFaults = (real: FileService) => {
   const calls: { operation: Operation; path: string }[] = [];
   let mutations = 0;
+  let bytesWritten = 0;
   let untilDeath = Infinity;
   let room = Infinity;
   const isDead = () => untilDeath <= 0;
@@ -54,6 +55,7 @@ export const withFaults = (real: FileService) => {
       await run(first, ...rest);
       const kept = Math.min(dying ? Math.floor(bytes / 2) : bytes, room);
       room -= kept;
+      bytesWritten += kept;
       if (kept === bytes) return;
       await truncate(fileURLToPath(real.uri(path)), (await real.size(path)) - (bytes - kept));
       refuseIfDead();
@@ -102,9 +104,11 @@ export const withFaults = (real: FileService) => {
     calls,
     /** How many of those calls change the disk. */
     mutations: () => mutations,
+    getBytesWritten: () => bytesWritten,
     resetCounts: () => {
       calls.length = 0;
       mutations = 0;
+      bytesWritten = 0;
     },
     /** The `nth` change from now (1 is the next) stops half-way, and every later call rejects. */
     dieAt: (nth: number) => void (untilDeath = nth),
