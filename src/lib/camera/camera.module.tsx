@@ -79,9 +79,9 @@ const Viewfinder = ({
     try {
       // Saving the result of capturePhoto would rewrite its EXIF.
       return (await photos.capturePhotoToFile({ flashMode: 'off' }, {})).filePath;
-    } catch (cause) {
+    } catch {
       // The native message names internal classes and error codes.
-      throw new Error('The camera did not respond. Take the photo again.', { cause });
+      throw new Error('The camera did not respond. Take the photo again.');
     } finally {
       setIsCapturing(false);
     }
