@@ -1,4 +1,4 @@
-import type { Ink } from '@/interfaces';
+import type { Ink, Size } from '@/interfaces';
 
 /** The pen's width in the pad's points. */
 export const PEN_WIDTH = 2.5;
@@ -47,6 +47,34 @@ export const isMark = (ink: Ink): boolean =>
     const { width, height } = inkBounds([stroke]);
     return Math.max(width, height) >= SMALLEST_MARK;
   });
+
+const getStrokeLength = (stroke: number[]): number => {
+  let length = 0;
+  for (let index = 0; index + 4 <= stroke.length; index += 2) {
+    const [fromX = 0, fromY = 0, toX = 0, toY = 0] = stroke.slice(index, index + 4);
+    length += Math.hypot(toX - fromX, toY - fromY);
+  }
+  return length;
+};
+
+const MIN_SWIPE_OVERSHOOT = 24;
+const MIN_SWIPE_VERTICAL_RATIO = 0.8;
+
+/**
+ * Whether `stroke` (unclamped, in pad points) was an attempt to scroll the page: a nearly straight
+ * vertical drag that ends well above or below a pad of `padHeight`.
+ */
+export const isScrollSwipe = (stroke: number[], padHeight: number): boolean => {
+  const startY = stroke[1] ?? 0;
+  const endY = stroke.at(-1) ?? 0;
+  const overshoot = Math.max(-endY, endY - padHeight);
+  const isVertical = Math.abs(endY - startY) >= getStrokeLength(stroke) * MIN_SWIPE_VERTICAL_RATIO;
+  return overshoot >= MIN_SWIPE_OVERSHOOT && isVertical;
+};
+
+/** Moves each point of `stroke` that lies outside the pad onto the pad's edge. */
+export const clampStroke = (stroke: number[], { width, height }: Size): number[] =>
+  stroke.map((value, index) => Math.max(0, Math.min(value, index % 2 === 0 ? width : height)));
 
 /** The text whose SHA-256 stands for this ink in a sealed record. */
 export const inkText = ({ width, height, strokes }: Ink): string =>

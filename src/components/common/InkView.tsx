@@ -4,14 +4,22 @@ import { inkBounds, inkPath, PEN_WIDTH } from '@/helpers/ink.helper';
 import type { Ink } from '@/interfaces';
 import { usePalette } from '../theme/Theme';
 
+/** Wider than the pen, because a preview is about half the size of its pad. */
+const PREVIEW_STROKE_WIDTH = 1.4 * PEN_WIDTH;
+
+interface InkStrokesProps extends Pick<Ink, 'strokes'> {
+  viewBox: string;
+  strokeWidth?: number;
+}
+
 /** Strokes in the theme's text color, scaled evenly to fill the parent. */
-export const InkStrokes = ({ strokes, viewBox }: Pick<Ink, 'strokes'> & { viewBox: string }) => (
+export const InkStrokes = ({ strokes, viewBox, strokeWidth = PEN_WIDTH }: InkStrokesProps) => (
   <Svg width="100%" height="100%" viewBox={viewBox}>
     <Path
       d={inkPath(strokes)}
       fill="none"
       stroke={usePalette().ink}
-      strokeWidth={PEN_WIDTH}
+      strokeWidth={strokeWidth}
       strokeLinecap="round"
       strokeLinejoin="round"
     />
@@ -31,7 +39,11 @@ export const InkView = ({
   const { x, y, width, height } = inkBounds(ink.strokes);
   return (
     <View accessible role="img" aria-label={label} className={className}>
-      <InkStrokes strokes={ink.strokes} viewBox={`${x} ${y} ${width} ${height}`} />
+      <InkStrokes
+        strokes={ink.strokes}
+        viewBox={`${x} ${y} ${width} ${height}`}
+        strokeWidth={PREVIEW_STROKE_WIDTH}
+      />
     </View>
   );
 };
