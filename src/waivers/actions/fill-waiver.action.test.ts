@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { deletePhoto, placePin, readDamageTypes, readJob } from '@/jobs';
+import { deletePhoto, markNoAccess, placePin, readDamageTypes, readJob } from '@/jobs';
 import { addJob, relaunch, setUpApp } from '../../../test/support/app';
 import { addPhoto, shootMissingStops } from '../../../test/support/photos';
 import { fillWaiver, INITIALS } from '../../../test/support/waivers';
@@ -122,4 +122,16 @@ test.each([
     photosSeen: false,
     signature: null,
   });
+});
+
+test('the confirmation and signature are cleared when a no-access reason changes', async () => {
+  const gatedJob = await addJob(app);
+  const stopInput = { jobId: gatedJob.id, stopId: gatedJob.stops[1].id };
+  await markNoAccess(workspace, { ...stopInput, reason: 'Locked gate' });
+  await shootMissingStops(app, gatedJob);
+  await fillWaiver(app, gatedJob.id);
+
+  await markNoAccess(workspace, { ...stopInput, reason: 'Dog in yard' });
+  const { waiver } = await readJob(workspace, gatedJob.id);
+  expect(waiver).toMatchObject({ photosSeen: false, signature: null });
 });

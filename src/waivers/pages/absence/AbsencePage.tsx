@@ -20,9 +20,9 @@ import { NoticeCard } from './ui/NoticeCard';
 
 const COMMON_REASONS = [
   'No answer at the door',
+  'After hours',
   'Away by arrangement',
   'Vacant property',
-  'After hours',
 ];
 
 export const AbsencePage = withJob(({ job }: JobPageProps<'Absence'>) => {

@@ -44,7 +44,7 @@ export const TemplatePage = withTemplate<PageProps<'Template'>>(props => {
         <Row
           icon="star-outline"
           title="Make this the default"
-          subtitle={`New jobs now start with “${templates[0].name}”`}
+          subtitle={`The current default is “${templates[0].name}”`}
           trailing={null}
           onPress={() => makeDefault.mutate(templateId)}
         />

@@ -44,7 +44,7 @@ export const NoticeCard = ({ job, onOpen }: { job: Job; onOpen: (photoId: string
         aria-label="Door notice photo"
         className="active:opacity-70"
         onPress={() => onOpen(notice.id)}>
-        <Thumbnail jobId={jobId} photoId={notice.id} className="h-48 w-full" />
+        <Thumbnail jobId={jobId} photoId={notice.id} className="aspect-[3/2] w-full" />
       </Pressable>
       <Text variant="tag" tone="white" className="bg-band px-3 py-2">
         {bandText(job, notice)}

@@ -22,8 +22,8 @@ interface Props {
 }
 
 /**
- * A stroke on one card changes no other card's height, or the pad would move under the pen. That
- * is why "Use my initials" has its place from the start.
+ * A stroke must not change any card's height, or the pad would shift under the finger. The button
+ * row is therefore always rendered, disabled until the first initials exist.
  */
 export const ClauseCard = memo((props: Props) => {
   const { jobId, clause, number, initials, canApply, drawing, onDraw, onMoveOn } = props;
@@ -60,13 +60,14 @@ export const ClauseCard = memo((props: Props) => {
             }}
           />
           <View className="flex-row gap-2">
-            {initials ? (
+            {initials || !canApply ? (
               <Button
                 title="Next"
                 icon="arrow-down"
                 variant="outline"
                 size="md"
                 className="flex-1"
+                disabled={!initials}
                 onPress={() => onMoveOn(clauseKey)}
               />
             ) : (

@@ -13,7 +13,7 @@ const wordsFor = ({ status, waiver }: Job) => {
     icon: 'shield-check',
     tone: 'success',
     title: 'Signed. Thank you.',
-    message: `Please hand the phone back. ${waiver.business.name} can send you a copy, with the photos.`,
+    message: `Please hand this device back. ${waiver.business.name} can send you a copy, with the photos.`,
   } as const;
 };
 

@@ -6,20 +6,27 @@ import { useLayout, useWorkspace } from '@/hooks';
 const HOLD_MS = 1200;
 
 export const explainExit = () =>
-  toast('warning', 'To leave, hand the phone back. The contractor presses and holds to exit.');
+  toast('warning', 'To leave, hand this device back. The contractor presses and holds to exit.');
 
 export const HoldToExit = ({ onExit }: { onExit: () => void }) => {
   const { haptics } = useWorkspace().services;
   const { isNarrow } = useLayout();
-  const [held] = useState(() => new Animated.Value(0));
-  const fill = (toValue: number, duration: number) =>
-    Animated.timing(held, {
-      toValue,
-      duration,
+  const [progress] = useState(() => new Animated.Value(0));
+  const width = progress.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+
+  // The animation times the hold: `onLongPress` is cancelled once the finger drifts 10 points.
+  const startHold = () =>
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: HOLD_MS,
       easing: Easing.linear,
       useNativeDriver: false,
-    }).start();
-  const width = held.interpolate({ inputRange: [0, 1], outputRange: ['0%', '100%'] });
+    }).start(({ finished }) => {
+      if (!finished) return;
+      haptics.tick();
+      onExit();
+    });
+  const cancelHold = () => progress.setValue(0);
 
   // A screen reader or a switch cannot hold a button, so a question takes the place of the hold.
   const askToExit = async () => {
@@ -37,14 +44,9 @@ export const HoldToExit = ({ onExit }: { onExit: () => void }) => {
       accessibilityActions={[{ name: 'activate', label: 'Exit signing' }]}
       onAccessibilityAction={askToExit}
       onAccessibilityTap={askToExit}
-      delayLongPress={HOLD_MS}
-      onPressIn={() => fill(1, HOLD_MS)}
-      onPressOut={() => fill(0, 150)}
+      onPressIn={startHold}
+      onPressOut={cancelHold}
       onPress={explainExit}
-      onLongPress={() => {
-        haptics.tick();
-        onExit();
-      }}
       className="max-w-[40%] overflow-hidden rounded-lg bg-white/15">
       <Animated.View style={[StyleSheet.absoluteFill, { width }]}>
         <View className="flex-1 bg-accent/60" />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Text } from '@/components';
 import { useLocationWatch } from '@/jobs/ui';
 import { WAITING_FOR_FIX } from '../../../helpers/waiver.helper';
@@ -10,24 +10,33 @@ interface Props {
   onSign: () => void;
 }
 
-export const SignFooter = ({ needed, signing, onSign }: Props) => {
-  const searching = useLocationWatch().state === 'searching';
-  // The line never gives room back: a shorter footer would move the signature pad under the pen.
+/** Keeps its maximum height: a shrinking footer would shift the signature pad between strokes. */
+const StatusLine = ({ text }: { text: string }) => {
   const [minHeight, setMinHeight] = useState(0);
   return (
+    <View className="justify-center" style={{ minHeight }}>
+      <Text
+        aria-live="polite"
+        variant="caption"
+        tone="muted"
+        className="text-center"
+        onLayout={({ nativeEvent }) =>
+          setMinHeight(previous => Math.max(previous, nativeEvent.layout.height))
+        }>
+        {text}
+      </Text>
+    </View>
+  );
+};
+
+export const SignFooter = ({ needed, signing, onSign }: Props) => {
+  const searching = useLocationWatch().state === 'searching';
+  const { width: windowWidth } = useWindowDimensions();
+  const statusText =
+    signing && searching ? WAITING_FOR_FIX : (needed ?? 'Ready. Signing locks this record.');
+  return (
     <>
-      <View className="justify-center" style={{ minHeight }}>
-        <Text
-          aria-live="polite"
-          variant="caption"
-          tone="muted"
-          className="text-center"
-          onLayout={({ nativeEvent }) =>
-            setMinHeight(tallest => Math.max(tallest, nativeEvent.layout.height))
-          }>
-          {signing && searching ? WAITING_FOR_FIX : (needed ?? 'Ready. Signing locks this record.')}
-        </Text>
-      </View>
+      <StatusLine key={windowWidth} text={statusText} />
       <Button title="Sign" icon="draw-pen" disabled={!!needed} busy={signing} onPress={onSign} />
     </>
   );

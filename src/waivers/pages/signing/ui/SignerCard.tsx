@@ -47,6 +47,7 @@ export const SignerCard = ({ jobId, waiver, control }: Props) => {
           onChange={role => saveRole({ jobId, signerRole: role === signerRole ? null : role })}
         />
       </View>
+      <Text>{waiver.statements.consent}</Text>
       <View className="w-full max-w-[460px] self-center">
         <InkPad
           key={pad.key}
@@ -74,7 +75,6 @@ export const SignerCard = ({ jobId, waiver, control }: Props) => {
           />
         </View>
       </View>
-      <Text>{waiver.statements.consent}</Text>
     </Card>
   );
 };

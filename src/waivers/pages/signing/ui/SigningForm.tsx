@@ -40,10 +40,10 @@ export const SigningForm = ({ job, snapshot, exit, onOpenPhoto }: Props) => {
             {waiver.business.name}
           </Text>
           <Text variant="strong" className="mt-1">
-            {dotted(job.customerName, job.site)}
+            {job.customerName}
           </Text>
           <Text variant="caption" tone="muted">
-            {nameServices(job.services)}
+            {dotted(job.site, nameServices(job.services))}
           </Text>
           <Text className="mt-2">
             Please read and initial each point, look over the photos, then sign.

@@ -78,6 +78,13 @@ export const SealedRecord = ({ job, ...checked }: CheckedRecord & { job: Job }) 
           onPress={() => open(id)}
         />
       ))}
+      {absence && (
+        <Section title="Pre-wash photos">
+          <Card className="gap-2">
+            <PhotoStrip job={job} onOpen={open} />
+          </Card>
+        </Section>
+      )}
       {absence && absence.unsignedClauses.length > 0 && (
         <WordingList title="Wording that was not signed" clauses={absence.unsignedClauses} />
       )}

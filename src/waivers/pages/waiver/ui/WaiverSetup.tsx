@@ -59,14 +59,6 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
         </>
       }>
       <LegalNotice />
-      {profile?.signature === null && (
-        <Row
-          icon="draw-pen"
-          title="Add your own signature"
-          subtitle="Optional. It prints beside the customer’s."
-          onPress={() => stack.navigate('Profile')}
-        />
-      )}
       {templates.length > 1 && (
         <Section title="Template">
           <ChooseOne
@@ -101,6 +93,14 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
         subtitle={template.name}
         onPress={() => stack.navigate('Template', { templateId })}
       />
+      {profile?.signature === null && (
+        <Row
+          icon="draw-pen"
+          title="Add your own signature"
+          subtitle="Optional. It prints beside the customer’s."
+          onPress={() => stack.navigate('Profile')}
+        />
+      )}
     </Screen>
   );
 };
