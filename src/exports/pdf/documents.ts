@@ -1,13 +1,12 @@
 // The sections of each PDF, in order.
 import type { ExportSource } from '../interfaces/export-source.interface';
 import type { PdfDocument } from './engine';
-import { stackBlocks } from './layout/blocks';
 import type { LayoutContext, Section } from './layout/layout.interface';
 import { drawSections } from './layout/paginate';
 import { GAP, MARGIN } from './layout/theme';
 import { createChemicalSection } from './sections/chemical-log';
-import { createCoverSection } from './sections/cover';
-import { createFindings } from './sections/findings';
+import { createCoverSections } from './sections/cover';
+import { createFindingsSection } from './sections/findings';
 import { createHashSections } from './sections/hashes';
 import { createHeader, drawFooter, drawWatermark, FOOTER_TOP } from './sections/page-frame';
 import { createPairSections } from './sections/pairs';
@@ -26,11 +25,11 @@ export interface DocumentDefinition {
 export const REPORT: DocumentDefinition = {
   name: 'Pre-wash condition report',
   createSections: (context, title) => [
-    createCoverSection(context, title.blocks),
-    ...createStopSections(context),
+    ...createCoverSections(context, title),
+    ...createStopSections(context).map((stop, index) => ({ ...stop, startsPage: index === 0 })),
     ...createEarlierNoticeSections(context),
     createChemicalSection(context),
-    { ...createWaiverSection(context), startsPage: context.source.record.waiver !== null },
+    createWaiverSection(context),
     ...createHashSections(context, [...context.source.photos.values()]),
   ],
 };
@@ -40,7 +39,8 @@ export const WAIVER: DocumentDefinition = {
   createSections: (context, title) => [
     title,
     createWaiverSection(context),
-    { blocks: [...createSealBlocks(context), stackBlocks(createFindings(context))] },
+    { blocks: createSealBlocks(context) },
+    { ...createFindingsSection(context), keepTogether: true },
     ...createStopSections(context),
   ],
 };

@@ -33,6 +33,11 @@ export const padBlock = (block: Block, { left = 0, top = 0, bottom = 0 }): Block
   draw: (page, { x, y }) => block.draw(page, { x: x + left, y: y + top }),
 });
 
+export const centerVertically = (block: Block, height: number): Block => {
+  const padding = (height - block.height) / 2;
+  return padBlock(block, { top: padding, bottom: padding });
+};
+
 /** Joins `blocks` top to bottom. The result has the first one's margin. */
 export const stackBlocks = (blocks: Block[]): Block => {
   let height = 0;

@@ -7,7 +7,7 @@ import { CARD_PADDING, CARD_RADIUS, COLORS, CONTENT_WIDTH, GAP, TEXT } from './t
 
 const CHIP_HEIGHT = 14;
 const CHIP_PADDING = 8;
-export const HEADING_MARGIN = 14;
+const HEADING_MARGIN = 14;
 export const CARD_TEXT_WIDTH = CONTENT_WIDTH - 2 * CARD_PADDING;
 
 const drawTint = (page: PdfPage, box: Box, color: string) =>

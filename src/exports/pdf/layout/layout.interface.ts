@@ -16,6 +16,8 @@ export interface Section {
   /** The key under which the section's position is stored in `LayoutContext.anchors`. */
   anchor?: string;
   startsPage?: boolean;
+  /** Forbids page breaks inside the section, unless it is taller than a page. */
+  keepTogether?: boolean;
   /** Repeated at the top of each further page of the section. */
   continuation?: Block;
 }

@@ -3,6 +3,9 @@ import { stackBlocks } from './blocks';
 import type { Block, LayoutContext, Section } from './layout.interface';
 import { MARGIN } from './theme';
 
+/** Tolerance in points for floating-point error, when blocks fill a page exactly. */
+const EPSILON = 0.01;
+
 /** Merges each `keepWithNext` chain into one block. */
 const mergeKeptBlocks = (blocks: Block[]): Block[] => {
   const merged: Block[] = [];
@@ -14,6 +17,11 @@ const mergeKeptBlocks = (blocks: Block[]): Block[] => {
     chain = [];
   }
   return merged;
+};
+
+const splitAtBreakPoints = ({ blocks, keepTogether }: Section, pageHeight: number): Block[] => {
+  const whole = keepTogether ? stackBlocks(blocks) : null;
+  return whole && whole.height <= pageHeight ? [whole] : mergeKeptBlocks(blocks);
 };
 
 /** Positions every block before drawing any, so a block can refer to a later page's number. */
@@ -36,9 +44,10 @@ export const drawSections = (
   };
 
   for (const section of sections) {
-    for (const [index, block] of mergeKeptBlocks(section.blocks).entries()) {
+    const blocks = splitAtBreakPoints(section, bounds.bottom - bounds.top);
+    for (const [index, block] of blocks.entries()) {
       const isFirst = index === 0;
-      const overflows = getTop(block) + block.height > bounds.bottom;
+      const overflows = getTop(block) + block.height > bounds.bottom + EPSILON;
       if (cursorY > bounds.top && (overflows || (isFirst && section.startsPage))) {
         page = document.addPage();
         cursorY = bounds.top;

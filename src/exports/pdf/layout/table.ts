@@ -39,6 +39,7 @@ export const createTableSection = (document: PdfDocument, table: Table): Section
   const headerCells = table.columns.map(({ title }): Cell => [[title, TEXT.label]]);
   const header = keepWithNext(addMargin(4, createTableRow(headerCells)));
   return {
+    keepTogether: true,
     blocks: [
       createHeading(document, table.title),
       keepWithNext(createText(document, table.description, TEXT.caption)),

@@ -4,12 +4,12 @@ import { addMargin, createRow, createText, stackBlocks } from '../layout/blocks'
 import { createCard } from '../layout/components';
 import type { Block, LayoutContext, Section } from '../layout/layout.interface';
 import { CARD_RADIUS, COLORS, CONTENT_WIDTH, GAP, TEXT } from '../layout/theme';
-import { createFindings } from './findings';
+import { createFindingsSection } from './findings';
 import { countPins, listBeforePhotos } from './photo';
 import { createSealBlocks } from './seal';
 import { drawPreview } from './stamped-copy';
 
-const MIN_PHOTO_HEIGHT = 90;
+const MIN_PHOTO_HEIGHT = 110;
 const MAX_PHOTO_HEIGHT = 240;
 
 interface Figure {
@@ -56,7 +56,7 @@ const createFigureRow = ({ document, source }: LayoutContext): Block => {
 /** Empty when there is no verified photo or `availableHeight` is too small for one. */
 const createCoverPhoto = (source: ExportSource, availableHeight: number): Block[] => {
   const copy = listBeforePhotos(source).find(photo => photo.copy)?.copy;
-  const height = Math.min(MAX_PHOTO_HEIGHT, Math.floor(availableHeight - GAP));
+  const height = Math.min(MAX_PHOTO_HEIGHT, availableHeight - GAP);
   if (!copy || height < MIN_PHOTO_HEIGHT) return [];
   const draw: Block['draw'] = (page, origin) =>
     drawPreview(page, copy, { ...origin, width: CONTENT_WIDTH, height }, CARD_RADIUS);
@@ -64,13 +64,14 @@ const createCoverPhoto = (source: ExportSource, availableHeight: number): Block[
 };
 
 /** The report's first page. Its photo takes the height that the text leaves. */
-export const createCoverSection = (context: LayoutContext, title: Block[]): Section => {
+export const createCoverSections = (context: LayoutContext, title: Section): Section[] => {
   const { source, bounds } = context;
   const summary = [
-    createFigureRow(context),
-    ...createFindings(context),
-    ...createSealBlocks(context),
+    { blocks: [createFigureRow(context)] },
+    createFindingsSection(context),
+    { blocks: createSealBlocks(context) },
   ];
-  const availableHeight = bounds.bottom - bounds.top - stackBlocks([...title, ...summary]).height;
-  return { blocks: [...title, ...createCoverPhoto(source, availableHeight), ...summary] };
+  const textHeight = stackBlocks([title, ...summary].flatMap(section => section.blocks)).height;
+  const photo = { blocks: createCoverPhoto(source, bounds.bottom - bounds.top - textHeight) };
+  return [title, photo, ...summary];
 };

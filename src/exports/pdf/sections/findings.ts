@@ -1,11 +1,12 @@
 import { dotted } from '@/helpers/text.helper';
 import { addMargin, createRow, createText, padBlock } from '../layout/blocks';
 import { createOverline } from '../layout/components';
-import type { Block, LayoutContext } from '../layout/layout.interface';
+import type { Block, LayoutContext, Section } from '../layout/layout.interface';
 import { createRuledRow } from '../layout/table';
 import { CONTENT_WIDTH, TEXT } from '../layout/theme';
 import { createStateChip, type RecordedStop } from './stops';
 
+const TITLE = 'Found before washing';
 const SUMMARY_LEFT = 120;
 const SUMMARY_RIGHT = CONTENT_WIDTH - 48;
 const MAX_LISTED_PINS = 6;
@@ -14,7 +15,7 @@ const summarizeStop = ({ state, noAccess, photos }: RecordedStop) => {
   if (state !== 'done') return noAccess?.reason ?? '';
   const pins = photos.flatMap(photo => photo.pins);
   if (pins.length === 0) return 'No damage pinned';
-  const labels = pins.slice(0, MAX_LISTED_PINS).map(pin => `${pin.number}\u00a0${pin.label}`);
+  const labels = pins.slice(0, MAX_LISTED_PINS).map(pin => `#${pin.number}\u00a0${pin.label}`);
   return dotted(
     ...labels,
     pins.length > labels.length && `and ${pins.length - labels.length} more`
@@ -44,7 +45,12 @@ const createFindingRow = ({ document, anchors }: LayoutContext, stop: RecordedSt
 };
 
 /** One row per stop, linked to the stop's section. */
-export const createFindings = (context: LayoutContext): Block[] => [
-  addMargin(16, padBlock(createOverline(context.document, 'Found before washing'), { bottom: 4 })),
-  ...context.source.record.stops.map(stop => createFindingRow(context, stop)),
-];
+export const createFindingsSection = (context: LayoutContext): Section => {
+  const createTitle = (title: string) =>
+    addMargin(16, padBlock(createOverline(context.document, title), { bottom: 4 }));
+  const rows = context.source.record.stops.map(stop => createFindingRow(context, stop));
+  return {
+    blocks: [createTitle(TITLE), ...rows],
+    continuation: createTitle(`${TITLE} (continued)`),
+  };
+};

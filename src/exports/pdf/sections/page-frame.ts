@@ -3,7 +3,7 @@ import { fitInside } from '@/helpers/box.helper';
 import { dotted } from '@/helpers/text.helper';
 import type { ExportSource } from '../../interfaces/export-source.interface';
 import { PAGE, type PdfDocument, type PdfPage } from '../engine';
-import { createLines, createRow, padBlock, stackBlocks } from '../layout/blocks';
+import { centerVertically, createLines, createRow, stackBlocks } from '../layout/blocks';
 import { createRule } from '../layout/components';
 import type { Block, LayoutContext } from '../layout/layout.interface';
 import { COLORS, CONTENT_WIDTH, GAP, MARGIN, TEXT } from '../layout/theme';
@@ -42,7 +42,6 @@ export const createHeader = (document: PdfDocument, source: ExportSource): Block
   ]);
 
   const rowHeight = Math.max(logo.height, contact.height, identifiers.height);
-  const centerBlock = (block: Block) => padBlock(block, { top: (rowHeight - block.height) / 2 });
   const accentRule: Block = {
     height: 2,
     marginTop: 9,
@@ -50,9 +49,9 @@ export const createHeader = (document: PdfDocument, source: ExportSource): Block
       page.rect({ ...origin, width: CONTENT_WIDTH, height: 2 }, { fill: COLORS.accent }),
   };
   const row = createRow([
-    [0, centerBlock(logo)],
-    [logo.width, centerBlock(contact)],
-    [CONTENT_WIDTH - IDENTIFIERS_WIDTH, centerBlock(identifiers)],
+    [0, centerVertically(logo, rowHeight)],
+    [logo.width, centerVertically(contact, rowHeight)],
+    [CONTENT_WIDTH - IDENTIFIERS_WIDTH, centerVertically(identifiers, rowHeight)],
   ]);
   return stackBlocks([row, accentRule]);
 };

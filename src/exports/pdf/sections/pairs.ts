@@ -12,7 +12,7 @@ const createPairColumn = (context: LayoutContext, photo: ExportPhoto): Block =>
   stackBlocks([
     createOverline(context.document, photo.phase),
     addMargin(3, createStampedImage(context.document, { ...photo, pins: [] }, MAX_PHOTO_SIZE)),
-    addMargin(3, createPhotoFacts(context, photo, HALF_WIDTH)),
+    addMargin(3, createPhotoFacts(context, photo, { ...TEXT.small, width: HALF_WIDTH })),
   ]);
 
 /** One section per before/after pair, then the hashes of their photos. */
@@ -27,7 +27,7 @@ export const createPairSections = (context: LayoutContext): Section[] => {
       [0, createPairColumn(context, before)],
       [HALF_WIDTH + GAP, createPairColumn(context, after)],
     ]);
-    return createSection(document, before.title, [row]);
+    return createSection(document, before.title, [addMargin(2, row)]);
   });
   const photos = source.pairs.flatMap(({ before, after }) => [before, after]);
   return [...sections, ...createHashSections(context, photos)];

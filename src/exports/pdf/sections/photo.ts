@@ -4,8 +4,8 @@ import { formatMoment } from '@/helpers/time.helper';
 import { formatBearing, formatFix } from '@/helpers/units.helper';
 import type { Size } from '@/interfaces';
 import type { ExportPhoto, ExportSource } from '../../interfaces/export-source.interface';
-import type { PdfDocument } from '../engine';
-import { addMargin, createLines, createRow, createText, stackBlocks } from '../layout/blocks';
+import type { PdfDocument, TextStyle } from '../engine';
+import { addMargin, createRow, createText, stackBlocks } from '../layout/blocks';
 import { createCard } from '../layout/components';
 import type { Block, LayoutContext } from '../layout/layout.interface';
 import { CARD_PADDING, COLORS, CONTENT_WIDTH, GAP, TEXT } from '../layout/theme';
@@ -60,14 +60,17 @@ export const createStampedImage = (
 export const createPhotoFacts = (
   { document, source }: LayoutContext,
   photo: ExportPhoto,
-  width: number
+  style: TextStyle & { width: number }
 ): Block => {
   const { dateOrder, lengthUnit } = source.settings;
   const position = dotted(formatFix(photo.fix, lengthUnit), formatBearing(photo.bearingDeg));
-  const facts = `${formatMoment(photo.takenAt, dateOrder)}\n${position}`;
+  const time = formatMoment(photo.takenAt, dateOrder);
+  const fitsOneLine = document.wrap(dotted(time, position), style).length === 1;
   return stackBlocks([
-    createText(document, facts, { ...TEXT.caption, width }),
-    ...createLines(document, listPhotoWarnings(photo).join('\n'), { ...TEXT.alert, width }),
+    createText(document, fitsOneLine ? dotted(time, position) : `${time}\n${position}`, style),
+    ...listPhotoWarnings(photo).map(warning =>
+      createText(document, warning, { ...TEXT.alert, width: style.width })
+    ),
   ]);
 };
 
@@ -83,7 +86,7 @@ export const createPhotoBlocks = (context: LayoutContext, photoId: string): Bloc
 
   let sidebar = stackBlocks([
     createText(document, photo.title, { ...TEXT.label, width: SIDEBAR_WIDTH }),
-    createPhotoFacts(context, photo, SIDEBAR_WIDTH),
+    createPhotoFacts(context, photo, { ...TEXT.caption, width: SIDEBAR_WIDTH }),
   ]);
   let sidebarPinCount = 0;
   for (const pin of photo.pins) {

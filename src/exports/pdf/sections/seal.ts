@@ -12,7 +12,7 @@ export const createSealBlocks = ({ document, source }: LayoutContext): Block[] =
   if (!seal) return [];
   const scope = record.waiver
     ? 'the photos, pins, wording and signature as they stood at signing'
-    : 'the photos, pins and door notice as they stood when the absence was recorded';
+    : 'the photos, pins and door notice as they stood when the job was locked';
   const checkResult =
     problems.length === 0
       ? `Files matched their recorded hashes on ${formatMoment(exportedAt, settings.dateOrder)}. `

@@ -8,6 +8,7 @@ import { statusOfText } from '../../helpers/problems.helper';
 import type { PdfDocument } from '../engine';
 import {
   addMargin,
+  centerVertically,
   createLines,
   createRow,
   createText,
@@ -22,11 +23,6 @@ import { getFixWarning } from './warnings';
 export type SignedWaiver = NonNullable<ConditionRecord['waiver']>;
 
 const SIGNATURE_SIZE = { width: HALF_WIDTH - 2 * CARD_PADDING, height: 48 };
-
-const centerVertically = (block: Block, height: number): Block => {
-  const padding = (height - block.height) / 2;
-  return padBlock(block, { top: padding, bottom: padding });
-};
 
 /** Vector ink. Ink that is missing or fails its hash is replaced by a warning that uses `name`. */
 export const createInk = (

@@ -24,6 +24,9 @@ const THUMBNAIL_GAP = 6;
 const THUMBNAIL_SIZE = (CONTENT_WIDTH + THUMBNAIL_GAP) / THUMBNAIL_COUNT - THUMBNAIL_GAP;
 const CHECK_PATH = 'M2.2 4.7 3.9 6.4 6.9 2.8';
 
+const keepLastWithNext = (blocks: Block[]): Block[] =>
+  blocks.map((block, index) => (index === blocks.length - 1 ? keepWithNext(block) : block));
+
 const createClause = (
   { document, source }: LayoutContext,
   clause: SignedWaiver['clauses'][number],
@@ -41,8 +44,7 @@ const createClause = (
   const timestamp = `Initials ${method} ${formatMoment(at, source.settings.dateOrder)}`;
   const lines = [
     keepWithNext(title),
-    ...bodyLines.slice(0, -1),
-    ...bodyLines.slice(-1).map(keepWithNext),
+    ...keepLastWithNext(bodyLines),
     keepWithNext(addMargin(1, createText(document, timestamp, TEXT.small))),
   ];
   const figure = padBlock(initials, { left: width + GAP, top: 4 });
@@ -106,6 +108,7 @@ const createPhotoConfirmation = (context: LayoutContext, waiver: SignedWaiver): 
 
 export const createSignedWaiverBlocks = (context: LayoutContext, waiver: SignedWaiver): Block[] => {
   const { document, source } = context;
+  const clauses = waiver.clauses.flatMap((clause, index) => createClause(context, clause, index));
   const hasAppliedInitials = waiver.clauses.some(({ initials }) => initials.method === 'applied');
   const introduction =
     `Wording as opened on ${formatMoment(waiver.openedAt, source.settings.dateOrder)}.` +
@@ -114,7 +117,8 @@ export const createSignedWaiverBlocks = (context: LayoutContext, waiver: SignedW
       : '');
   return [
     keepWithNext(addMargin(2, createText(document, introduction, TEXT.caption))),
-    ...waiver.clauses.flatMap((clause, index) => createClause(context, clause, index)),
+    // The signatures always share a page with some of the wording.
+    ...keepLastWithNext(clauses),
     keepWithNext(createPhotoConfirmation(context, waiver)),
     keepWithNext(addMargin(GAP, createText(document, waiver.statements.consent, TEXT.body))),
     createSignatureRow(context, waiver),

@@ -1,22 +1,10 @@
 import { formatMoment } from '@/helpers/time.helper';
 import type { ConditionRecord } from '@/storage';
-import type { PdfDocument } from '../engine';
-import {
-  addMargin,
-  createLines,
-  createRow,
-  createText,
-  keepWithNext,
-  padBlock,
-} from '../layout/blocks';
-import {
-  createChip,
-  createContinuation,
-  createHeading,
-  HEADING_MARGIN,
-} from '../layout/components';
+import type { PdfDocument, TextStyle } from '../engine';
+import { centerVertically, createRow, createText, stackBlocks } from '../layout/blocks';
+import { createChip, createContinuation, createHeading } from '../layout/components';
 import type { Block, LayoutContext, Section } from '../layout/layout.interface';
-import { COLORS, GAP, TEXT } from '../layout/theme';
+import { COLORS, CONTENT_WIDTH, GAP, TEXT } from '../layout/theme';
 import { createPhotoBlocks } from './photo';
 
 export type RecordedStop = ConditionRecord['stops'][number];
@@ -27,36 +15,45 @@ const STATE_LABELS = { no_access: 'No access', missing: 'Not photographed' };
 export const createStateChip = (document: PdfDocument, { state }: RecordedStop) =>
   state === 'done' ? null : createChip(document, STATE_LABELS[state], COLORS.warning);
 
-const createStopHeading = (document: PdfDocument, stop: RecordedStop): Block => {
+/** The stop's name and state. A no-access reason and time share that line when they fit. */
+const createStopHeader = ({ document, source }: LayoutContext, stop: RecordedStop): Block => {
   const heading = createHeading(document, stop.name);
   const chip = createStateChip(document, stop);
   if (!chip) return heading;
-  const chipLeft = document.measure(stop.name, TEXT.heading).width + GAP;
-  const row = createRow([
-    [0, heading],
-    [chipLeft, padBlock(chip, { top: (heading.height - chip.height) / 2 })],
-  ]);
-  return keepWithNext(addMargin(HEADING_MARGIN, row));
-};
 
-const createNoAccessBlocks = ({ document, source }: LayoutContext, { noAccess }: RecordedStop) => {
-  if (!noAccess) return [];
-  const time = formatMoment(noAccess.at, source.settings.dateOrder);
-  return [
-    ...createLines(document, noAccess.reason, TEXT.body).map(keepWithNext),
-    createText(document, `Recorded ${time}`, TEXT.caption),
+  const createInlineText = (text: string, style: TextStyle) => ({
+    ...createText(document, text, style),
+    width: document.measure(text, style).width,
+  });
+  const createHeaderRow = (items: (Block & { width: number })[]) => {
+    const cells: [number, Block][] = [];
+    let left = 0;
+    for (const item of items) {
+      cells.push([left, centerVertically(item, heading.height)]);
+      left += item.width + GAP;
+    }
+    return { ...createRow(cells), marginTop: heading.marginTop, width: left - GAP };
+  };
+
+  const title = [createInlineText(stop.name, TEXT.heading), chip];
+  if (!stop.noAccess) return createHeaderRow(title);
+  const time = formatMoment(stop.noAccess.at, source.settings.dateOrder);
+  const details = [
+    createInlineText(stop.noAccess.reason, TEXT.body),
+    createInlineText(`Recorded ${time}`, TEXT.caption),
   ];
+  const singleRow = createHeaderRow([...title, ...details]);
+  if (singleRow.width <= CONTENT_WIDTH) return singleRow;
+  return stackBlocks([createHeaderRow(title), ...details]);
 };
 
-/** One section per stop, anchored by its kind. The first starts a page. */
+/** One section per stop, anchored by its kind. */
 export const createStopSections = (context: LayoutContext): Section[] =>
-  context.source.record.stops.map((stop, index) => ({
+  context.source.record.stops.map(stop => ({
     anchor: stop.kind,
-    startsPage: index === 0,
     continuation: createContinuation(context.document, stop.name),
     blocks: [
-      createStopHeading(context.document, stop),
-      ...createNoAccessBlocks(context, stop),
+      createStopHeader(context, stop),
       ...stop.photos.flatMap(({ id }) => createPhotoBlocks(context, id)),
     ],
   }));
