@@ -39,6 +39,7 @@ const describePage = async page => {
       .filter(item => item.str.trim())
       .map(({ str, width, transform }) => ({
         text: str,
+        fontSize: Math.hypot(transform[2], transform[3]),
         x: transform[4],
         baseline: height - transform[5],
         width,

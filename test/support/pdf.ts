@@ -11,7 +11,7 @@ interface PageContent {
   width: number;
   height: number;
   lines: string[];
-  items: { text: string; x: number; baseline: number; width: number }[];
+  items: { text: string; fontSize: number; x: number; baseline: number; width: number }[];
   links: { box: Box; page: number }[];
 }
 
