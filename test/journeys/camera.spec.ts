@@ -8,6 +8,12 @@ import { expect, setStandIns, test } from './support/fixtures';
 const openCamera = page => page.getByRole('button', { name: 'Shoot: Front' }).click();
 const closeCamera = page => page.getByRole('button', { name: 'Close', exact: true }).click();
 
+const captureTruncatedJpeg = async page => {
+  const truncatedJpeg = (await makeJpeg()).subarray(0, -100);
+  await setStandIns(page, { nextPhoto: truncatedJpeg.toString('base64') });
+  await shutter(page).click();
+};
+
 test.beforeEach(async ({ page }) => {
   await setUpBusiness(page);
   await startJob(page);
@@ -59,17 +65,23 @@ test('a double tap makes one photo', async ({ page }) => {
 });
 
 test('a failed save says so, and the stop stays missing', async ({ page }) => {
-  const truncatedJpeg = (await makeJpeg()).subarray(0, -100);
   await openCamera(page);
-  await setStandIns(page, { nextPhoto: truncatedJpeg.toString('base64') });
-  await shutter(page).click();
+  await captureTruncatedJpeg(page);
   await expect(page.getByRole('alert')).toContainText(
     'Photo not saved. The camera’s file is incomplete.'
   );
-  await expect(shutter(page)).toBeEnabled();
 
   await closeCamera(page);
   await expect(stopCard(page, 'Front')).toContainText('Missing');
+});
+
+test('a successful retry replaces the message of the failed save', async ({ page }) => {
+  await openCamera(page);
+  await captureTruncatedJpeg(page);
+  await expect(page.getByText('Photo not saved.')).toBeVisible();
+
+  await Promise.all([page.getByText('Photo saved.').waitFor(), takePhoto(page)]);
+  await expect(photoOf(page, 'Front')).toBeVisible();
 });
 
 test('Back returns to the Walk-around, not through every shot', async ({ page }) => {

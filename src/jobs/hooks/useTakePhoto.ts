@@ -9,10 +9,16 @@ export const useTakePhoto = (onTaken: (photo: Photo) => void) => {
   const { services } = useWorkspace();
   // A second tap can come before the render that disables the shutter.
   const pressed = useRef(false);
+  const hasFailed = useRef(false);
   const { mutate, isPending, isSuccess } = useAction(takePhoto, {
     onError: async error => {
       toast('error', `Photo not saved. ${await explainFailure(services, error)}`);
+      hasFailed.current = true;
       pressed.current = false;
+    },
+    // Replaces the error toast, which would otherwise stay visible over the saved photo.
+    onSuccess: () => {
+      if (hasFailed.current) toast('success', 'Photo saved.');
     },
   });
 
