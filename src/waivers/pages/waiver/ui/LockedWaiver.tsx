@@ -1,5 +1,8 @@
-import { Button, Screen, Waiting } from '@/components';
-import { useOpenPages, useStack } from '@/hooks';
+import { WATERMARK } from '@/billing';
+import { useHasPlan } from '@/billing/ui';
+import { Button, Screen, Text, Waiting } from '@/components';
+import { useShareWaiverCopy } from '@/exports/ui';
+import { useOpenPages } from '@/hooks';
 import type { Job } from '@/storage';
 import { useRecord } from '../../../hooks/useRecord';
 import { SealedRecord } from './SealedRecord';
@@ -7,7 +10,8 @@ import { SealedRecord } from './SealedRecord';
 export const LockedWaiver = ({ job }: { job: Job }) => {
   const jobId = job.id;
   const query = useRecord(job);
-  const stack = useStack();
+  const hasPlan = useHasPlan();
+  const shareCopy = useShareWaiverCopy(jobId);
   const openPages = useOpenPages();
   return (
     <Screen
@@ -23,10 +27,16 @@ export const LockedWaiver = ({ job }: { job: Job }) => {
             onPress={() => openPages({ name: 'Job', params: { jobId } })}
           />
           <Button
-            title="Send the customer a copy"
+            title={shareCopy.isPending ? 'Preparing the PDF…' : 'Send the customer a copy'}
             icon="export-variant"
-            onPress={() => stack.navigate('Export', { jobId })}
+            busy={shareCopy.isPending}
+            onPress={() => shareCopy.mutate()}
           />
+          {!hasPlan && (
+            <Text variant="tiny" tone="muted" className="text-center">
+              {`Marked “${WATERMARK}” without a plan`}
+            </Text>
+          )}
         </>
       }>
       {query.data ? <SealedRecord job={job} {...query.data} /> : <Waiting query={query} />}

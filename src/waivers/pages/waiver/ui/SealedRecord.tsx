@@ -11,7 +11,13 @@ import { PhotoStrip } from '../../../components/PhotoStrip';
 import { SealFacts } from '../../../components/SealFacts';
 import { WordingList } from './WordingList';
 
-const isSound = ({ record, seal, ink }: CheckedRecord) =>
+const STATUS_ICONS = {
+  signed: { name: 'shield-check', tone: 'success' },
+  absent: { name: 'door-closed', tone: 'warning' },
+  altered: { name: 'shield-alert', tone: 'danger' },
+} as const;
+
+const isRecordIntact = ({ record, seal, ink }: CheckedRecord) =>
   [
     seal,
     ...(record.waiver ? [ink.customer] : []),
@@ -36,6 +42,8 @@ const Signature = ({ of, name, ink }: { of: string; name: string; ink: CheckedIn
 export const SealedRecord = ({ job, ...checked }: CheckedRecord & { job: Job }) => {
   const { record, seal, ink } = checked;
   const { waiver, absence } = record;
+  const isIntact = isRecordIntact(checked);
+  const lockStatus = waiver ? 'signed' : 'absent';
   const stack = useStack();
   const { dateOrder } = useSettings();
   const open = (photoId: string) => stack.push('Photo', { jobId: job.id, photoId });
@@ -43,7 +51,7 @@ export const SealedRecord = ({ job, ...checked }: CheckedRecord & { job: Job }) 
 
   return (
     <>
-      {!isSound(checked) && (
+      {!isIntact && (
         <Banner
           tone="danger"
           title="This record does not match its seal"
@@ -52,10 +60,7 @@ export const SealedRecord = ({ job, ...checked }: CheckedRecord & { job: Job }) 
       )}
       <Card className="gap-3">
         <View className="flex-row items-center gap-3 border-b border-line pb-3">
-          <IconTile
-            name={waiver ? 'shield-check' : 'door-closed'}
-            tone={waiver ? 'success' : 'warning'}
-          />
+          <IconTile {...STATUS_ICONS[isIntact ? lockStatus : 'altered']} />
           <View className="flex-1">
             <Text role="heading" variant="title">
               {waiver ? `Signed by ${waiver.signerName}` : 'Not signed'}
