@@ -1,9 +1,14 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { INITIALS, SIGNATURE } from '../../support/ink';
-import { takePhoto } from './camera';
+import { shoot, takePhoto } from './camera';
+import { skipStops, startJob } from './jobs';
 
 export const getButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true });
+
+/** Excludes the pages that stay mounted lower in the stack. */
+export const getVisibleText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
 
 export const clauseCard = (page: Page, title: string) =>
   page.getByRole('group', { name: title, exact: true });
@@ -31,10 +36,24 @@ export const draw = async (pad: Locator, strokes: number[][]) => {
   }
 };
 
+/** Creates a house wash job (eight clauses) with one photo, and ends on that Photo page. */
+export const createWalkedJob = async (page: Page) => {
+  await startJob(page, { services: ['House wash'] });
+  await skipStops(page, ['Right', 'Back', 'Left', 'House wash']);
+  await shoot(page, 'Front');
+};
+
 /** Two taps, from a page whose main button is "Open waiver" to the customer's page. */
 export const startSigning = async (page: Page) => {
   await getButton(page, 'Open waiver').click();
   await getButton(page, 'Start signing').click();
+  await expect(getButton(page, 'Hold to exit')).toBeVisible();
+};
+
+/** From the Jobs tab to the signing page of the job that has an open snapshot. */
+export const resumeSigning = async (page: Page) => {
+  await page.getByRole('button', { name: 'Alder residence' }).click();
+  await getButton(page, 'Continue signing').click();
   await expect(getButton(page, 'Hold to exit')).toBeVisible();
 };
 
