@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { Button, FormField, Sheet } from '@/components';
+import { askToDiscard, Button, FormField, Sheet } from '@/components';
 import { useAction } from '@/hooks';
 import type { DamageType } from '@/storage';
 import { addDamageType } from '../actions/add-damage-type.action';
@@ -17,10 +17,16 @@ export const NewTypeSheet = ({ label = '', onSaved, onClose }: Props) => {
   const form = useForm({ resolver: zodResolver(newTypeSchema), defaultValues: { label } });
   const add = useAction(addDamageType);
   const submit = form.handleSubmit(values => add.mutate(values, { onSuccess: onSaved }));
+  const { isDirty } = form.formState;
+
+  const confirmClose = async () => {
+    if (!isDirty || (await askToDiscard())) onClose();
+  };
+
   return (
     <Sheet
       title="New damage type"
-      onClose={onClose}
+      onClose={confirmClose}
       footer={<Button title="Save type" busy={add.isPending} onPress={() => submit()} />}>
       <FormField
         control={form.control}

@@ -1,4 +1,4 @@
-import { ask, Chip, IconButton, Row } from '@/components';
+import { ask, Icon, IconButton, Row } from '@/components';
 import { countOf } from '@/helpers/text.helper';
 import { useAction } from '@/hooks';
 import type { DamageType } from '@/storage';
@@ -25,7 +25,7 @@ export const OwnTypeRow = ({ type, jobsUsing }: { type: DamageType; jobsUsing: n
       subtitle={jobsUsing > 0 ? `Pinned in ${countOf(jobsUsing, 'job')}` : 'No pin uses it'}
       trailing={
         jobsUsing > 0 ? (
-          <Chip label="In use" icon="lock" />
+          <Icon name="lock" tone="muted" />
         ) : (
           <IconButton
             icon="trash-can-outline"

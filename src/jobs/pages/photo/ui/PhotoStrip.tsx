@@ -36,6 +36,7 @@ export const PhotoStrip = ({ job, photo, onShow, onCloseUp, onDetails }: Props) 
         horizontal
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={revealOpenPhoto}
+        onLayout={revealOpenPhoto}
         className="-ml-1 max-w-full grow-0">
         {photos.map(({ id }, place) => (
           <Pressable

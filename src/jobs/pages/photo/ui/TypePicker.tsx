@@ -1,5 +1,5 @@
 import { useState, type ComponentProps } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Chip,
@@ -16,6 +16,7 @@ import { NewTypeSheet } from '../../../components/NewTypeSheet';
 import { SpotCrop } from '../../../components/viewer/SpotCrop';
 import { iconOfType, typesToPick } from '../../../helpers/damage-type.helper';
 import { useDamageTypes } from '../../../hooks/useDamageTypes';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Of the window's height. It leaves some of the photo in sight. */
 const LIST_SHARE = 0.46;
@@ -61,21 +62,25 @@ export const TypePicker = ({ crop, currentId, onPick, onClose }: Props) => {
           onPress={() => setAdding(true)}
         />
       }>
-      {listed.map(type => (
-        <Row
-          key={type.id}
-          title={type.label}
-          leading={<IconTile name={iconOfType(type.id)} size={36} />}
-          trailing={
-            type.id === currentId ? (
-              <Chip label="Current" tone="success" icon="check" />
-            ) : (
-              type.hidden && <Chip label="Hidden" />
-            )
-          }
-          onPress={() => onPick(type)}
-        />
-      ))}
+      <DoubleTapGuard>
+        <View className="gap-2.5">
+          {listed.map(type => (
+            <Row
+              key={type.id}
+              title={type.label}
+              leading={<IconTile name={iconOfType(type.id)} size={36} />}
+              trailing={
+                type.id === currentId ? (
+                  <Chip label="Current" tone="success" icon="check" />
+                ) : (
+                  type.hidden && <Chip label="Hidden" />
+                )
+              }
+              onPress={() => onPick(type)}
+            />
+          ))}
+        </View>
+      </DoubleTapGuard>
       {!types.data && <Waiting query={types} />}
       {types.data && listed.length === 0 && (
         <Placeholder
