@@ -21,7 +21,9 @@ export const VolumeCard = ({ icon = 'flask-outline', liters, children, ...row }:
         <View className="max-w-full grow basis-[11.5rem] flex-row items-center gap-3">
           <IconTile name={icon} />
           <View className="flex-1">
-            <Text variant="strong">{row.title}</Text>
+            <Text variant="strong" numberOfLines={3}>
+              {row.title}
+            </Text>
             <Text variant="caption" tone="muted">
               {row.subtitle}
             </Text>

@@ -1,3 +1,4 @@
+import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/helpers/errors.helper';
 import { tidy } from '@/helpers/text.helper';
 
@@ -47,6 +48,7 @@ const valueOf = (digits: string): number => {
 export const parseNumber = (text: string, quantity: Quantity): number => {
   const plain = plainly(text);
   if (!plain) throw new Refusal(quantity.missing);
+  if (plain.length > LIMITS.label) throw new Refusal(`Use ${LIMITS.label} characters or fewer.`);
   if (/\d ?(:|to) ?\d|\d ?- ?[\d.,]+[^\d/]*$/.test(plain)) {
     throw new Refusal('Type one number here, not a ratio or a range.');
   }

@@ -23,7 +23,10 @@ export const useMonthlyTotals = () => {
     if (!nearest) return null;
     const month = chosen ?? nearest;
     const uses = byMonth.get(month) ?? [];
-    return { month, nearest, entries: uses.length, totals: totalsOf(uses) };
+    const loggedMonths = logged
+      .map(key => ({ month: key, entryCount: byMonth.get(key)?.length ?? 0 }))
+      .reverse();
+    return { month, nearest, loggedMonths, entries: uses.length, totals: totalsOf(uses) };
   }, [byMonth, chosen, thisMonth]);
 
   return { load, shown, setMonth, unreadableJobs: jobs.length - readable.length };

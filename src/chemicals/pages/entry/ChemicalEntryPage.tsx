@@ -5,6 +5,7 @@ import { saveChemicalEntry } from '../../actions/save-chemical-entry.action';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { ApplicationFields } from './ui/ApplicationFields';
+import { DateField } from './ui/DateField';
 import { MixFields } from './ui/MixFields';
 import { ProductField } from './ui/ProductField';
 import { VolumeField } from './ui/VolumeField';
@@ -48,6 +49,7 @@ const ChemicalEntry = ({ job, route, navigation }: JobPageProps<'ChemicalEntry'>
       <Section title="How it was applied">
         <VolumeField {...entry} />
         <ApplicationFields {...entry} surfaces={job.surfaces} />
+        <DateField {...entry} />
       </Section>
     </Screen>
   );

@@ -7,12 +7,13 @@ const ChemicalLog = ({ job, navigation }: JobPageProps<'ChemicalLog'>) => {
   const open = (entryId?: string) =>
     navigation.navigate('ChemicalEntry', { jobId: job.id, entryId });
   const count = job.chemicals.length;
+  const newestFirst = [...job.chemicals].reverse();
   return (
     <Screen
       title="Chemical log"
       subtitle={dotted(job.customerName, count > 0 && countOf(count, 'entry', 'entries'))}
       footer={<Button title="Add entry" icon="plus" onPress={() => open()} />}>
-      {job.chemicals.map(entry => (
+      {newestFirst.map(entry => (
         <EntryCard key={entry.id} entry={entry} onPress={() => open(entry.id)} />
       ))}
       {count === 0 && (

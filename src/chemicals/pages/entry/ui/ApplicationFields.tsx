@@ -2,28 +2,20 @@ import { useController, useWatch } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { ChooseOne, FormField, SideBySide, Text, ToggleRow } from '@/components';
 import { METHODS, SURFACES, type Surface } from '@/constants/trade';
-import { capitalize, dotted, fold } from '@/helpers/text.helper';
-import { dayOf } from '@/helpers/time.helper';
+import { capitalize, fold } from '@/helpers/text.helper';
 import { useSettings } from '@/profile/ui';
-import { spellDay } from '../../../helpers/calendar.helper';
 import { METHOD_NAMES } from '../../../helpers/measures.helper';
 import type { EntryForm } from '../../../hooks/useEntryForm';
 
 /** Digits with a point and a minus, which the number pads of iOS lack. */
 const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export const ApplicationFields = ({
-  form,
-  schema,
-  now,
-  surfaces,
-}: EntryForm & { surfaces: Surface[] }) => {
+export const ApplicationFields = ({ form, surfaces }: EntryForm & { surfaces: Surface[] }) => {
   const { control } = form;
   const { tempUnit } = useSettings();
-  const [surface, date] = useWatch({ control, name: ['surface', 'date'] });
+  const surface = useWatch({ control, name: 'surface' });
   const method = useController({ control, name: 'method' }).field;
   const rinsed = useController({ control, name: 'rinsed' }).field;
-  const at = schema.shape.date.safeParse(date).data;
 
   return (
     <>
@@ -69,15 +61,6 @@ export const ApplicationFields = ({
         title="Rinsed"
         checked={rinsed.value}
         onChange={rinsed.onChange}
-      />
-      <FormField
-        control={control}
-        name="date"
-        label="Date"
-        icon="calendar-outline"
-        keyboardType={SIGNED_KEYPAD}
-        autoCorrect={false}
-        hint={at && dotted(spellDay(dayOf(at)), dayOf(at) > dayOf(now) && 'in the future')}
       />
     </>
   );

@@ -2,17 +2,16 @@ import { View } from 'react-native';
 import { Button, Card, IconButton, Text } from '@/components';
 import { formatMonth, stepMonth } from '../../../helpers/calendar.helper';
 import type { ProductTotal } from '../../../helpers/totals.helper';
+import { MonthPicker, type MonthPickerProps } from './MonthPicker';
 import { TotalsChart } from './TotalsChart';
 
-interface Props {
-  month: string;
+interface Props extends MonthPickerProps {
   /** A month with entries, offered when this one has none. */
   nearest: string;
   totals: ProductTotal[];
-  onChange: (month: string) => void;
 }
 
-export const MonthCard = ({ month, nearest, totals, onChange }: Props) => (
+export const MonthCard = ({ month, loggedMonths, nearest, totals, onChange }: Props) => (
   <Card padding="none" className="pb-3">
     <View className="flex-row items-center p-1">
       <IconButton
@@ -20,9 +19,7 @@ export const MonthCard = ({ month, nearest, totals, onChange }: Props) => (
         label="Previous month"
         onPress={() => onChange(stepMonth(month, -1))}
       />
-      <Text role="heading" aria-live="polite" variant="strong" className="flex-1 text-center">
-        {formatMonth(month)}
-      </Text>
+      <MonthPicker month={month} loggedMonths={loggedMonths} onChange={onChange} />
       <IconButton
         icon="chevron-right"
         label="Next month"

@@ -1,11 +1,16 @@
 import { useState } from 'react';
-import { Sheet } from '@/components';
+import { Sheet, Text } from '@/components';
 import { dotted } from '@/helpers/text.helper';
 import { formatDate } from '@/helpers/time.helper';
 import { useOpenPages } from '@/hooks';
 import { useSettings } from '@/profile/ui';
 import { VolumeCard } from '../../../components/VolumeCard';
-import { formatPercent, formatVolume, strengthPct } from '../../../helpers/measures.helper';
+import {
+  formatPercent,
+  formatVolume,
+  formatVolumes,
+  strengthPct,
+} from '../../../helpers/measures.helper';
 import type { ProductTotal } from '../../../helpers/totals.helper';
 
 /** A product's total for the month, which opens to the entries behind it. */
@@ -23,6 +28,10 @@ export const ProductRow = ({ total }: { total: ProductTotal }) => {
       />
       {open && (
         <Sheet title={total.product} onClose={() => setOpen(false)}>
+          <Text tone="muted">
+            {formatVolumes(total.volumeL, volumeUnit)} of mix, with{' '}
+            {formatVolumes(total.concentrateL, volumeUnit)} of concentrate.
+          </Text>
           {total.uses.map(({ entry, job }) => (
             <VolumeCard
               key={entry.id}

@@ -12,7 +12,7 @@ const WIDEST_BAR = 64;
 /** Room above the tallest bar for its figure. */
 const HEADROOM = 1.08;
 /** What the chart keeps around its plot even with its own labels off. */
-const MARGINS = { paddingLeft: 18, paddingRight: 14, marginTop: -34 };
+const MARGINS = { paddingLeft: 10, paddingRight: 14, marginTop: -34 };
 
 type Column = { name: string; liters: number; isRest?: boolean };
 
