@@ -1,25 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { askToDiscard, Button, ChooseOne, FormField, Sheet, Text } from '@/components';
 import { STOP_NAMES } from '@/constants/trade';
-import { fold } from '@/helpers/text.helper';
 import { formatDateTime } from '@/helpers/time.helper';
 import { useAction } from '@/hooks';
 import { useSettings } from '@/profile/ui';
 import type { Job, Stop } from '@/storage';
 import { markNoAccess } from '../actions/no-access.action';
-import { noAccessSchema } from '../helpers/no-access.helper';
+import { findReason, listSuggestedReasons, noAccessSchema } from '../helpers/no-access.helper';
 import { useClearNoAccess } from '../hooks/useClearNoAccess';
 
-const COMMON_REASONS = [
-  'Locked gate',
-  'Dog in yard',
-  'Vehicle in the way',
-  'Overgrown',
-  'Shared wall',
-  'Unsafe footing',
-];
+const MAX_CHIP_LENGTH = 28;
+
+const truncateReason = (reason: string): string => {
+  const characters = [...reason];
+  if (characters.length <= MAX_CHIP_LENGTH) return reason;
+  return `${characters.slice(0, MAX_CHIP_LENGTH).join('').trimEnd()}…`;
+};
 
 interface Props {
   job: Job;
@@ -33,13 +32,20 @@ interface Props {
 
 export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) => {
   const { dateOrder } = useSettings();
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(noAccessSchema),
     defaultValues: { reason: stop.noAccess?.reason ?? '' },
   });
-  const { isDirty } = formState;
-  const typed = fold(useWatch({ control, name: 'reason' }));
-  const chosen = COMMON_REASONS.find(reason => fold(reason) === typed) ?? null;
+  const text = useWatch({ control, name: 'reason' });
+  const [drafts, setDrafts] = useState<string[]>([]);
+  const suggestions = listSuggestedReasons(job.stops, drafts);
+  const selectedReason = findReason(suggestions, text) ?? null;
+
+  // The text that a chip overwrites becomes a chip itself, so an accidental tap is reversible.
+  const selectReason = (reason: string) => {
+    setDrafts([...drafts, text]);
+    setValue('reason', reason, { shouldValidate: true });
+  };
 
   const clear = useClearNoAccess(job.id, stop, onClose);
   const mark = useAction(markNoAccess);
@@ -51,36 +57,39 @@ export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) =
     mark.mutate({ jobId: job.id, stopId: stop.id, reason }, { onSuccess })
   );
 
-  // A chip takes one tap to choose again, so only the user's own words are worth a question.
-  const leave = async (then?: () => void) => {
-    if (isDirty && typed && !chosen && !(await askToDiscard())) return;
+  // Asks only about text that the sheet would not suggest again when reopened.
+  const closeSheet = async (onClosed?: () => void) => {
+    const isCustom = !findReason(listSuggestedReasons(job.stops, []), text);
+    if (text.trim() && isCustom && !(await askToDiscard())) return;
     onClose();
-    then?.();
+    onClosed?.();
   };
 
   return (
     <Sheet
       title={`No access: ${STOP_NAMES[stop.kind]}`}
-      onClose={() => leave()}
-      footer={<Button title="Save reason" busy={mark.isPending} onPress={() => save()} />}>
+      onClose={() => closeSheet()}
+      footer={
+        // The footer does not scroll, which keeps the field and its error above the keyboard.
+        <>
+          <FormField
+            control={control}
+            name="reason"
+            label="Reason"
+            placeholder="Or type your own"
+            multiline
+            numberOfLines={2}
+            enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
+            onSubmitEditing={() => save()}
+          />
+          <Button title="Save reason" busy={mark.isPending} onPress={() => save()} />
+        </>
+      }>
       <Text tone="muted">
         {stop.noAccess && `Marked ${formatDateTime(stop.noAccess.at, dateOrder)}. `}
         The reason prints in the report in place of this stop’s photos.
       </Text>
-      <ChooseOne
-        label="Common causes"
-        options={COMMON_REASONS}
-        value={chosen}
-        onChange={reason => setValue('reason', reason, { shouldDirty: true, shouldValidate: true })}
-      />
-      <FormField
-        control={control}
-        name="reason"
-        label="Reason"
-        placeholder="Or say it in your own words"
-        enterKeyHint="done"
-        onSubmitEditing={() => save()}
-      />
       {stop.noAccess && (
         <View className="flex-row flex-wrap gap-2">
           <Button
@@ -98,11 +107,18 @@ export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) =
               variant="quiet"
               size="sm"
               className="grow"
-              onPress={() => leave(onShoot)}
+              onPress={() => closeSheet(onShoot)}
             />
           )}
         </View>
       )}
+      <ChooseOne
+        label="Common causes"
+        options={suggestions}
+        nameOf={truncateReason}
+        value={selectedReason}
+        onChange={selectReason}
+      />
     </Sheet>
   );
 };

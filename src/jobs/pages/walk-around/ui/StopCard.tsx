@@ -52,7 +52,8 @@ const Description = ({ job, stop, isNext }: Props) => {
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <View className="max-w-full grow basis-[7.5rem]">
           <Text variant="strong">{STOP_NAMES[stop.kind]}</Text>
-          <Text variant="caption" tone="muted">
+          {/* A locked job has no sheet to show the rest of a truncated reason. */}
+          <Text variant="caption" tone="muted" numberOfLines={job.lockedAt ? undefined : 2}>
             {detail}
           </Text>
           {stop.noAccess && job.lockedAt !== null && (
