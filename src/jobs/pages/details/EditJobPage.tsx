@@ -40,6 +40,7 @@ const EditJob = ({ job, navigation }: JobPageProps<'EditJob'>) => {
       title="Edit job"
       button={{ title: 'Save changes', icon: 'check' }}
       from={job}
+      hasSnapshot={job.waiver !== null}
       save={save}
       onSaved={() => navigation.goBack()}
     />

@@ -24,6 +24,8 @@ interface Props {
   button: { title: string; icon: IconName };
   /** The job whose details the form starts from. */
   from?: Job;
+  /** Hides the template choice, which cannot affect an open waiver snapshot. */
+  hasSnapshot?: boolean;
   /** Gives null when the user thinks better of it. */
   save: (workspace: Workspace, details: JobDetails) => Promise<Job | null>;
   onSaved: (job: Job) => void;
@@ -34,6 +36,7 @@ const Form = ({
   button,
   templates,
   from,
+  hasSnapshot = false,
   save,
   onSaved,
 }: Props & { templates: Templates }) => {
@@ -110,13 +113,15 @@ const Form = ({
           )}
         />
       </Section>
-      <Controller
-        control={control}
-        name="templateId"
-        render={({ field }) => (
-          <TemplateChoice templates={templates} value={field.value} onChange={field.onChange} />
-        )}
-      />
+      {!hasSnapshot && (
+        <Controller
+          control={control}
+          name="templateId"
+          render={({ field }) => (
+            <TemplateChoice templates={templates} value={field.value} onChange={field.onChange} />
+          )}
+        />
+      )}
     </Screen>
   );
 };

@@ -48,7 +48,7 @@ const Unreadable = ({ jobId }: { jobId: string }) => {
           This job can’t be read
         </Text>
         <Text variant="caption" tone="muted">
-          Started {started}. Its files are kept. Open it to see why.
+          Started {started}. Its files are kept.
         </Text>
       </View>
     </>
