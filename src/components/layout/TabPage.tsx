@@ -16,9 +16,9 @@ interface Props extends PropsWithChildren {
 /** The content of a tab, which a wide screen shows as the list beside the open item. */
 export const TabPage = ({ title, icon, tally, scrolls = true, children }: Props) => (
   <View className="w-full max-w-form flex-1 self-center">
-    <View className="flex-row items-center gap-2 px-4 pb-3 pt-5">
+    <View className="flex-row flex-wrap items-center gap-x-2 px-4 pb-3 pt-5">
       <Icon name={icon} size={24} tone="primary" />
-      <Text role="heading" variant="title" className="flex-1 uppercase">
+      <Text role="heading" variant="title" className="grow uppercase">
         {title}
       </Text>
       <Text variant="caption" tone="muted">

@@ -1,7 +1,7 @@
 import { Fragment, useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
@@ -46,12 +46,15 @@ interface Props extends PropsWithChildren {
 export const Overlay = ({ label, role, place, onDismiss, children }: Props) => {
   const id = useId();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   const atBottom = place === 'bottom';
 
   const content = (
     <Modal
       isVisible
       coverScreen={false}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       style={styles.modal}
       animationIn={atBottom ? 'fadeInUp' : 'fadeIn'}
       animationInTiming={150}
