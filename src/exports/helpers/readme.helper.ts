@@ -1,4 +1,3 @@
-import { shortSeal } from '@/helpers/hash.helper';
 import { formatMoment } from '@/helpers/time.helper';
 import type { ExportSource } from '../interfaces/export-source.interface';
 import { describeWaiverStatus } from './waiver-status.helper';
@@ -42,11 +41,11 @@ The seal is the SHA-256 of record.json:
 
   ${seal}
 
-Compare it with the seal on the PDF that the customer was given, where each page
-shows its start: ${shortSeal(seal)}. If the two agree, record.json is the record
-behind that PDF. It holds the hash of each pre-wash original, door notice,
-signature and set of initials: those in SHA256SUMS must be the same.
-After shots, stamped copies and PNG pictures are outside the seal.`;
+Compare it with the seal at the foot of each page of the PDF that the customer was
+given. If the two agree, record.json is the record behind that PDF. It holds the
+hash of each pre-wash original, door notice, signature and set of initials: those
+in SHA256SUMS must be the same. After shots, stamped copies and PNG pictures are
+outside the seal.`;
 
 const CONTENTS_SECTION = `WHAT IS HERE
 
