@@ -41,7 +41,8 @@ const MAX_SUMMARY_LINES = 5;
 
 /** One problem per line, truncated to `MAX_SUMMARY_LINES`. manifest.json has the full list. */
 export const summarizeProblems = (problems: string[]): string => {
-  if (problems.length <= MAX_SUMMARY_LINES) return problems.join('\n');
-  const listed = problems.slice(0, MAX_SUMMARY_LINES - 1);
-  return [...listed, `And ${problems.length - listed.length} more.`].join('\n');
+  const lines = problems.length > 1 ? problems.map(problem => `• ${problem}`) : problems;
+  if (lines.length <= MAX_SUMMARY_LINES) return lines.join('\n');
+  const firstLines = lines.slice(0, MAX_SUMMARY_LINES - 1);
+  return [...firstLines, `And ${lines.length - firstLines.length} more.`].join('\n');
 };

@@ -28,12 +28,16 @@ export const useExportAndShare = (jobId: string, { onProgress, onGenerated }: Ca
   const cancelExport = useCallback(() => activeRun.current?.controller.abort(), []);
   useEffect(() => cancelExport, [cancelExport]);
 
+  const shareRun = async ({ files, warnings }: ExportRun) => {
+    if (warnings.length === 0 || (await confirmShare(warnings))) share.mutate(files);
+  };
+
   const runExport = async (workspace: Workspace, outputs: Output[], signal: AbortSignal) => {
     try {
       const run = await generateExport(workspace, { jobId, outputs, signal, onProgress });
       onGenerated?.(run);
-      // Not awaited: the share sheet's promise does not always settle when the sheet closes.
-      if (run.warnings.length === 0 || (await confirmShare(run.warnings))) share.mutate(run.files);
+      // Not awaited: the run is complete while the dialog or the share sheet is open.
+      if (!signal.aborted) void shareRun(run);
     } catch (error) {
       if (!signal.aborted) throw error;
     } finally {

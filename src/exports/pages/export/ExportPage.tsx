@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
 import { useHasPlan } from '@/billing/ui';
 import { Banner, Button, Screen, type Scroller } from '@/components';
 import { withJob, type JobPageProps } from '@/jobs/ui';
@@ -11,10 +10,11 @@ import { HashBanner } from './ui/HashBanner';
 import { OutputChecklist } from './ui/OutputChecklist';
 import { PreviewNotice } from './ui/PreviewNotice';
 import { RunProgress } from './ui/RunProgress';
+import { ScrollAnchor } from './ui/ScrollAnchor';
 
 const Export = ({ job }: JobPageProps<'Export'>) => {
   const hasPlan = useHasPlan();
-  const scroller = useRef<Scroller>(null);
+  const scrollRef = useRef<Scroller>(null);
   const [checkedOutputs, setCheckedOutputs] = useState<Output[]>(['report']);
   const { generateFiles, cancelExport, progress, files, error } = useGenerateExport(job.id);
   const outputs = checkedOutputs.filter(output => !getDisabledReason(output, job, hasPlan));
@@ -23,7 +23,7 @@ const Export = ({ job }: JobPageProps<'Export'>) => {
     <Screen
       title="Export"
       subtitle={job.customerName}
-      scrollRef={scroller}
+      scrollRef={scrollRef}
       footer={
         progress ? (
           <RunProgress progress={progress} onCancel={cancelExport} />
@@ -48,13 +48,12 @@ const Export = ({ job }: JobPageProps<'Export'>) => {
       />
       {!hasPlan && <PreviewNotice disabled={!!progress} />}
       {files[0] && (
-        // Scroll anchor. Its key changes with each run, so `onLayout` fires again.
-        <View
-          key={files[0].path}
-          onLayout={({ nativeEvent }) => scroller.current?.scrollTo({ y: nativeEvent.layout.y })}
-        />
+        <>
+          {/* The path changes with each run, so each run scrolls to its files. */}
+          <ScrollAnchor key={files[0].path} scrollRef={scrollRef} />
+          <FinishedFiles files={files} />
+        </>
       )}
-      {files[0] && <FinishedFiles files={files} />}
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import { Banner, Button } from '@/components';
 import { countOf } from '@/helpers/text.helper';
+import { useStack } from '@/hooks';
 import type { Job } from '@/storage';
 import { summarizeProblems } from '../../../helpers/problems.helper';
 import { useEvidenceCheck } from '../../../hooks/useEvidenceCheck';
@@ -10,6 +11,7 @@ const describeMatches = (photoCount: number) =>
     : `All ${photoCount} originals match their hashes`;
 
 export const HashBanner = ({ job }: { job: Job }) => {
+  const stack = useStack();
   const { data: evidence, error, refetch } = useEvidenceCheck(job);
 
   if (error) {
@@ -30,7 +32,18 @@ export const HashBanner = ({ job }: { job: Job }) => {
     );
   }
   if (job.photos.length === 0) {
-    return <Banner tone="muted" icon="camera-outline" title="This job has no photos" />;
+    return (
+      <Banner tone="muted" icon="camera-outline" title="This job has no photos">
+        {!job.lockedAt && (
+          <Button
+            title="Open the walk-around"
+            variant="quiet"
+            size="sm"
+            onPress={() => stack.replace('WalkAround', { jobId: job.id })}
+          />
+        )}
+      </Banner>
+    );
   }
   return evidence ? (
     <Banner tone="success" title={describeMatches(evidence.photos.size)} />

@@ -1,5 +1,5 @@
 import { useHasPlan } from '@/billing/ui';
-import { ToggleRow } from '@/components';
+import { Icon, Row, ToggleRow } from '@/components';
 import { countOf, dotted } from '@/helpers/text.helper';
 import { formatBytes } from '@/helpers/units.helper';
 import { pairsOf } from '@/jobs';
@@ -23,7 +23,7 @@ const describeOutputs = (
   pins: countOf(job.pins.length, 'pin'),
   zip: dotted(
     'Originals and manifest',
-    job.photos.length > 0 && formatBytes(estimateOutputBytes('zip', job))
+    job.photos.length > 0 && `~${formatBytes(estimateOutputBytes('zip', job))}`
   ),
 });
 
@@ -40,13 +40,26 @@ export const OutputChecklist = ({ job, selected, readOnly, onChange }: Props) =>
   const descriptions = describeOutputs(job, useSettings());
   return OUTPUTS.map(output => {
     const reason = getDisabledReason(output, job, hasPlan);
+    const rowProps = { icon: OUTPUT_ICONS[output], title: OUTPUT_NAMES[output] };
+    if (reason) {
+      const isPlanRequired = output === 'zip' && !hasPlan;
+      return (
+        <Row
+          key={output}
+          {...rowProps}
+          role="checkbox"
+          aria-checked={false}
+          disabled
+          subtitle={reason}
+          trailing={isPlanRequired && <Icon name="lock-outline" size={26} tone="muted" />}
+        />
+      );
+    }
     return (
       <ToggleRow
         key={output}
-        icon={OUTPUT_ICONS[output]}
-        title={OUTPUT_NAMES[output]}
-        subtitle={reason ?? descriptions[output]}
-        disabled={reason !== null}
+        {...rowProps}
+        subtitle={descriptions[output]}
         checked={selected.includes(output)}
         onChange={checked => {
           if (readOnly) return;

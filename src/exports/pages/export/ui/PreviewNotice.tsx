@@ -7,9 +7,8 @@ export const PreviewNotice = ({ disabled }: { disabled: boolean }) => {
   return (
     <Banner
       tone="info"
-      icon="watermark"
       title={`Exports are marked “${WATERMARK}”`}
-      message="A plan removes the mark and adds the evidence ZIP.">
+      message="A plan removes the mark and unlocks the ZIP.">
       <Button
         title="See plans"
         variant="quiet"
