@@ -1,3 +1,3 @@
 export { createGraphicsService } from './graphics.service';
-export { runDrawing, type Drawn, type Order } from './run-drawing';
+export { runDrawing, type Order } from './run-drawing';
 export { createStudio, type Studio, type Weight } from './studio';

@@ -20,8 +20,13 @@ export const op = (name: string, ...values: number[]): string => {
 export const parseHexColor = (color: string): number[] =>
   [1, 3, 5].map(offset => parseInt(color.slice(offset, offset + 2), 16));
 
-export const colorOp = (name: 'rg' | 'RG', color: string): string =>
-  op(name, ...parseHexColor(color).map(channel => channel / 255));
+/** Cached, since a report sets the same few palette colors thousands of times. */
+const operandsByColor: Record<string, string> = {};
+
+export const colorOp = (name: 'rg' | 'RG', color: string): string => {
+  operandsByColor[color] ??= op('', ...parseHexColor(color).map(channel => channel / 255)).trim();
+  return `${operandsByColor[color]} ${name}\n`;
+};
 
 /** Maps the unit square, where a PDF draws an image, onto the box. */
 export const placeOp = ({ x, y, width, height }: Box): string =>
@@ -80,5 +85,8 @@ export const painted = (outline: string, { fill, stroke, lineWidth = 1 }: Paint)
   return filling + colorOp('RG', stroke) + op('w', lineWidth) + outline + op(fill ? 'B' : 'S');
 };
 
-/** Keeps what the operators set from reaching later marks. */
-export const scoped = (operators: string): string => `q\n${operators}Q\n`;
+/**
+ * Saves and restores the graphics state around `operators`. `join` returns a flat string, where
+ * concatenation would retain every fragment in a rope until the page is written.
+ */
+export const scoped = (operators: string): string => ['q\n', operators, 'Q\n'].join('');

@@ -55,9 +55,13 @@ export const runsOf = (line: string): Run[] => {
   return runs;
 };
 
+/** True if `text` has only visible Inter characters and spaces, and so no line break. */
+export const isPlainLine = (text: string): boolean =>
+  emsInInter(text) !== null && !text.includes('\u00ad');
+
 /** Whole accented letters, one kind of line break, and nothing that has no look of its own. */
 export const cleanText = (text: string): string =>
-  emsInInter(text) !== null && !text.includes('\u00ad')
+  isPlainLine(text)
     ? text
     : text
         .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')

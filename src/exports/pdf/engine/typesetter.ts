@@ -1,7 +1,7 @@
 import type { Size } from '@/interfaces';
 import type { MaskOf } from './device-text';
 import type { TextStyle } from './pdf.interface';
-import { cleanText, clustersOf, emsInInter, runsOf } from './typeface';
+import { cleanText, clustersOf, emsInInter, isPlainLine, runsOf } from './typeface';
 
 const ELLIPSIS = '…';
 /** Text fits the width that it was measured at, whatever the rounding. */
@@ -84,8 +84,17 @@ export const createTypesetter = (maskOf: MaskOf) => {
     return lines;
   };
 
+  const measureLines = (text: string, style: TextStyle) => {
+    // Fast path: most text is a single line that needs neither cleaning nor wrapping.
+    if (isPlainLine(text)) {
+      const width = widthOf(text, style);
+      if (width <= (style.width ?? Infinity)) return [{ line: text, width }];
+    }
+    return wrap(text, style).map(line => ({ line, width: widthOf(line, style) }));
+  };
+
   const set = (text: string, style: TextStyle) => {
-    const lines = wrap(text, style).map(line => ({ line, width: widthOf(line, style) }));
+    const lines = measureLines(text, style);
     const widest = Math.max(...lines.map(({ width }) => width));
     const size: Size = {
       width: Math.min(widest, style.width ?? widest),

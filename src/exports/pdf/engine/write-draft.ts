@@ -8,6 +8,11 @@ import { createResources } from './resources';
 
 /** Each write lets the screen draw, and a tap on Cancel through. */
 const PAGES_PER_WRITE = 16;
+/**
+ * Page content is deflated only in documents small enough to email. In a 300-photo report it saves
+ * 1% of the file and costs about 15 MiB of peak memory.
+ */
+const MAX_COMPRESSED_PAGE_COUNT = 48;
 
 interface Writing {
   files: FileService;
@@ -36,14 +41,16 @@ export const writeDraft = async (draft: Draft, writing: Writing): Promise<number
       Dest: [pageRefs[pageNumber - 1], 'XYZ', null, PAGE.height - y, null],
     });
 
+  const shouldCompress = draft.pages.length <= MAX_COMPRESSED_PAGE_COUNT;
   for (const [index, page] of draft.pages.entries()) {
     checkpoint();
+    const content = page.content.join('');
     const dict = context.obj({
       Type: 'Page',
       Parent: tree,
       MediaBox: [0, 0, PAGE.width, PAGE.height],
       Resources: resources.of(page),
-      Contents: add(context.flateStream(page.content.join(''))),
+      Contents: add(shouldCompress ? context.flateStream(content) : context.stream(content)),
       Annots: page.links.map(link => add(linkOf(link))),
     });
     add(dict, pageRefs[index]);

@@ -18,7 +18,7 @@ const SIDEBAR_WIDTH = CONTENT_WIDTH - PHOTO_WIDTH - GAP;
 /** The height of a stop's heading, a hash line and their margins. */
 const PHOTO_OVERHEAD = 50;
 
-export const getPhoto = ({ photos }: ExportSource, photoId: string): ExportPhoto => {
+const getPhoto = ({ photos }: ExportSource, photoId: string): ExportPhoto => {
   const photo = photos.get(photoId);
   if (!photo) throw new Error(`source.photos has no entry for photoId ${photoId}.`);
   return photo;

@@ -78,5 +78,6 @@ export const createProblemSections = ({ document, source }: LayoutContext): Sect
     ...TEXT.body,
     color: COLORS.danger,
   });
-  return [createSection(document, 'Failed checks', addLeadingMargin(4, lines))];
+  const section = createSection(document, 'Failed checks', addLeadingMargin(4, lines));
+  return [{ ...section, keepTogether: true }];
 };
