@@ -12,7 +12,7 @@ import {
 import { expectInvariants } from './invariants';
 import { SCENARIO } from './scenario';
 
-// The backup step alone is crashed and relaunched a few hundred times.
+// The backup step alone is crashed and relaunched over a hundred times.
 jest.setTimeout(600_000);
 
 /** Runs `step` and its background work on a clone of the install at `root`. */
