@@ -48,7 +48,9 @@ export const OutputChecklist = ({ job, selected, readOnly, onChange }: Props) =>
           key={output}
           {...rowProps}
           role="checkbox"
+          accessible
           aria-checked={false}
+          aria-disabled
           disabled
           subtitle={reason}
           trailing={isPlanRequired && <Icon name="lock-outline" size={26} tone="muted" />}
