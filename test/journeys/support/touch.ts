@@ -6,6 +6,8 @@ interface Point {
 }
 
 const MOVE_STEP_COUNT = 12;
+/** Added to the release's timestamp. After a release in motion, Chromium drops the next tap's click. */
+const RELEASE_OFFSET_S = 0.2;
 
 /** Dispatches simultaneous touches, one per path: start, move in a straight line, end. */
 export const dragTouches = async (page: Page, ...paths: [start: Point, end: Point][]) => {
@@ -21,7 +23,11 @@ export const dragTouches = async (page: Page, ...paths: [start: Point, end: Poin
       })),
     });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+    timestamp: Date.now() / 1000 + RELEASE_OFFSET_S,
+  });
   await session.detach();
 };
 
