@@ -1,6 +1,6 @@
 import { shortSeal } from './hash.helper';
 import { momentOfId, newDatedId } from './id.helper';
-import { fold, matcherFor, searchable } from './text.helper';
+import { fold, matcherFor, searchable, tidy } from './text.helper';
 import { formatDateTime, formatMoment, monthOf } from './time.helper';
 import { formatBearing, formatBytes, formatFix } from './units.helper';
 
@@ -54,6 +54,10 @@ test.each(['cafe', 'ELM  café', 'oneills', "o'neill", 'st marys', '#4', 'elm, 1
     expect(matcherFor(query)(searchable('O’Neill’s Café 12 Elm, St. Mary’s #4'))).toBe(true);
   }
 );
+
+test('pasted control characters are removed', () => {
+  expect(tidy('Oxalic\u0000 acid\u200b\u001b')).toBe('Oxalic acid');
+});
 
 test('a search needs every word', () => {
   expect(matcherFor('elm bakery')(searchable('O’Neill’s Café 12 Elm'))).toBe(false);

@@ -14,12 +14,12 @@ const PLAIN_LETTERS: Record<string, string> = {
   '‘': "'",
 };
 
+/** Zero-width spaces, and the control characters that are not whitespace. */
+// eslint-disable-next-line no-control-regex
+const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\ufeff]/g;
+
 const tidyLines = (text: string): string =>
-  text
-    .normalize('NFC')
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\r\n?/g, '\n')
-    .trim();
+  text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\r\n?/g, '\n').trim();
 
 /** One line, without stray spaces. */
 export const tidy = (text: string): string => tidyLines(text).replace(/\s+/g, ' ');
