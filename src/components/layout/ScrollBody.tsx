@@ -28,6 +28,7 @@ export const ScrollBody = ({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
   return (
     <ScrollView
       ref={scroll}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onScroll={event => (offset.current = event.nativeEvent.contentOffset.y)}
