@@ -26,6 +26,7 @@ export const files: FileService = {
   readBytes: operation('readBytes'),
   writeText: (path, text) => writeBlob(path, new TextEncoder().encode(text)),
   appendBytes: (path, bytes) => write(path, bytes, 'append'),
+  overwriteBytes: operation('overwriteBytes'),
   appendFile: operation('appendFile'),
   move: operation('move'),
   copy: operation('copy'),

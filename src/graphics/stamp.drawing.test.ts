@@ -1,17 +1,31 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
+import { createTestServices } from '../../test/stand-ins';
 import { drawFiles } from '../../test/support/drawing';
 import { makeJpeg } from '../../test/support/jpeg';
 import { isLight, isRed, readPixels } from '../../test/support/pixels';
+import { stampFile } from './stamp-file';
 
 const FIELDS = 'Front · Before · 04/14/2027 09:12:44 · 35.22710,-80.84313 ±13 ft · 90°';
+const OPTIONS = {
+  originalPath: 'original',
+  handoverPath: 'handover',
+  thumbnailPath: 'thumbnail',
+  thumbnailEdge: 320,
+};
 const MARK = { x: 0.25, y: 0.1, color: 'red' };
 
 const stamp = async (original, name = 'Clearline') => {
-  const input = { bandText: `${FIELDS} · ${name}`, thumbnailEdge: 320 };
-  const { result, written } = await drawFiles('stamp', input, original);
+  const services = createTestServices();
+  await services.files.appendBytes(OPTIONS.originalPath, original);
+  const result = await stampFile(services, { ...OPTIONS, bandText: `${FIELDS} · ${name}` });
+  const written = [OPTIONS.handoverPath, OPTIONS.thumbnailPath].map(path =>
+    readFileSync(join(services.root, path))
+  );
   const [handover, thumbnail] = await Promise.all(written.map(readPixels));
   const band = { x: 0, y: result.height, width: result.width, height: result.bandHeight };
-  return { result, written, handover, thumbnail, letters: handover.find(isLight, band) };
+  return { services, result, written, handover, thumbnail, letters: handover.find(isLight, band) };
 };
 
 const expectMark = (pixels, { width, height }) => {
@@ -27,6 +41,33 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])('EXIF orientation %i comes out upright', asy
   expectMark(stamped.handover, size);
   expectMark(stamped.thumbnail, stamped.thumbnail);
   expect((await sharp(stamped.written[0]).metadata()).exif).toBeUndefined();
+});
+
+test('a little-endian EXIF orientation is applied once', async () => {
+  const stored = await makeJpeg({
+    width: 800,
+    height: 600,
+    marks: [{ x: 0.1, y: 0.75, color: 'red' }],
+  });
+  const withoutExif = await sharp(stored).toBuffer();
+  const original = await sharp(withoutExif).withMetadata({ orientation: 6 }).toBuffer();
+  expect(original.includes('Exif\0\0II')).toBe(true);
+
+  const { handover, result } = await stamp(original);
+  expect(result).toMatchObject({ width: 600, height: 800 });
+  expectMark(handover, result);
+});
+
+test('stamping does not modify a rotated original', async () => {
+  const original = await makeJpeg({ orientation: 6 });
+  const { services } = await stamp(original);
+  expect(readFileSync(join(services.root, OPTIONS.originalPath)).equals(original)).toBe(true);
+});
+
+test('the temporary copy of a rotated original is removed', async () => {
+  const { services } = await stamp(await makeJpeg({ orientation: 6 }));
+  const fileNames = (await services.files.list('')).map(entry => entry.name);
+  expect(fileNames.sort()).toEqual(['handover', 'original', 'thumbnail']);
 });
 
 test('12 MP stored on its side becomes 1600 wide, with the band below the picture', async () => {
@@ -99,5 +140,6 @@ test.each([
   ['text', Buffer.from('not a picture')],
   ['nothing', Buffer.alloc(0)],
 ])('a file of %s is refused in plain words', async (_, bytes) => {
-  await expect(stamp(bytes)).rejects.toThrow('The picture could not be read.');
+  const input = { bandText: FIELDS, thumbnailEdge: 320 };
+  await expect(drawFiles('stamp', input, bytes)).rejects.toThrow('The picture could not be read.');
 });

@@ -1,8 +1,8 @@
 import palette from '@/constants/palette.json';
-import { boxOf } from '@/helpers/box.helper';
 import { asJpeg, decode, startSheet, type Drawing } from './easel';
 import { setText } from './lettering';
-import { drawScaled, reduced, sizeOf, withinEdge } from './scaling';
+import { drawUpright, getUprightSize } from './orientation';
+import { reduced, sizeOf, withinEdge } from './scaling';
 
 const LONG_EDGE = 1600;
 const QUALITY = 80;
@@ -23,7 +23,7 @@ const keepFieldsWhole = (bandText: string): string => {
 export const stamp: Drawing<'stamp'> = (easel, input, sources) => {
   'worklet';
   const original = decode(easel, sources[0]);
-  const picture = withinEdge(sizeOf(original), LONG_EDGE);
+  const picture = withinEdge(getUprightSize(sizeOf(original), input.orientation), LONG_EDGE);
   const { width, height } = picture;
 
   // However narrow the picture, a line has room for a few letters.
@@ -39,7 +39,7 @@ export const stamp: Drawing<'stamp'> = (easel, input, sources) => {
 
   const sheet = startSheet(easel, { width, height: height + bandHeight });
   sheet.canvas.clear(easel.skia.Color(palette.fixed.band));
-  drawScaled(easel, sheet.canvas, original, boxOf(sizeOf(original)), boxOf(picture));
+  drawUpright(easel, sheet.canvas, original, picture, input.orientation);
   text.paint(sheet.canvas, margin.x, height + margin.y);
   const handover = sheet.finish();
   const thumbnail = reduced(easel, sheet.finish(picture), input.thumbnailEdge);

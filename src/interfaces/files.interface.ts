@@ -26,6 +26,8 @@ export interface FileService {
   writeText(path: string, text: string): Promise<void>;
   /** Makes the file when it does not exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Replaces the bytes at `position` of an existing file. */
+  overwriteBytes(path: string, position: number, bytes: Uint8Array): Promise<void>;
   /** Appends `source` to an existing file without passing its bytes through JavaScript. */
   appendFile(path: string, source: string): Promise<void>;
   /** Files only. `to` must not exist: iOS rejects where Android overwrites. */

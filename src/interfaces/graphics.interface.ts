@@ -14,7 +14,8 @@ export interface Drawings {
   stamp: {
     from: [original: string];
     to: [handover: string, thumbnail: string];
-    input: { bandText: string; thumbnailEdge: number };
+    /** `orientation` is an EXIF value to apply after decoding. Call this through `stampFile`. */
+    input: { bandText: string; thumbnailEdge: number; orientation?: number };
     /** `width` and `height` are the picture's; the file is `bandHeight` taller. */
     result: Size & { bandHeight: number };
   };

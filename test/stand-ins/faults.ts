@@ -86,6 +86,12 @@ export const withFaults = (real: FileService) => {
       path,
       bytes: await real.size(from),
     })),
+    overwriteBytes: mutating(
+      'overwriteBytes',
+      async (dying, path, position: number, bytes: Uint8Array) => {
+        if (!dying) await real.overwriteBytes(path, position, bytes);
+      }
+    ),
     makeFolder: mutating('makeFolder', async (dying, path) => {
       if (!dying) await real.makeFolder(path);
     }),

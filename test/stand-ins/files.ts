@@ -1,5 +1,14 @@
 import { createHash } from 'node:crypto';
-import { constants, createReadStream, existsSync, mkdirSync } from 'node:fs';
+import {
+  appendFileSync,
+  closeSync,
+  constants,
+  createReadStream,
+  existsSync,
+  mkdirSync,
+  openSync,
+  readSync,
+} from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -7,6 +16,22 @@ import { pathToFileURL } from 'node:url';
 import type { FileService } from '@/interfaces';
 
 const CHUNK_BYTES = 1024 * 1024;
+
+const copyBuffer = Buffer.alloc(CHUNK_BYTES);
+
+/** Reuses `copyBuffer`, since a phone appends natively and allocates no JavaScript memory. */
+const appendFileContents = (targetPath: string, sourcePath: string) => {
+  const descriptor = openSync(sourcePath, 'r');
+  try {
+    let byteCount = readSync(descriptor, copyBuffer);
+    while (byteCount > 0) {
+      appendFileSync(targetPath, copyBuffer.subarray(0, byteCount));
+      byteCount = readSync(descriptor, copyBuffer);
+    }
+  } finally {
+    closeSync(descriptor);
+  }
+};
 
 /** A real folder, as strict as the stricter phone. A path lies at `join(root, path)`. */
 export const createFiles = (root: string): FileService => {
@@ -52,9 +77,17 @@ export const createFiles = (root: string): FileService => {
     },
     writeText: async (path, text) => fs.writeFile(at(path), text),
     appendBytes: async (path, bytes) => fs.appendFile(at(path), bytes),
+    overwriteBytes: async (path, position, bytes) => {
+      const file = await fs.open(at(path), 'r+');
+      try {
+        await file.write(bytes, 0, bytes.length, position);
+      } finally {
+        await file.close();
+      }
+    },
     appendFile: async (path, source) => {
-      await Promise.all([fs.access(at(path)), fs.access(at(source))]);
-      await fs.writeFile(at(path), chunksOf(source), { flag: 'a' });
+      await fs.access(at(path));
+      appendFileContents(at(path), at(source));
     },
     move: async (from, to) => {
       if (existsSync(at(to))) throw new Error(`${to} exists already.`);

@@ -58,6 +58,7 @@ export const FILES_CONTRACT = Object.entries<(files: FileService) => Promise<voi
     assert.equal(await files.exists('none'), false);
     await assert.rejects(files.readText('none'));
     await assert.rejects(files.readBytes('none', 0, 1));
+    await assert.rejects(files.overwriteBytes('none', 0, Uint8Array.of(1)));
     await assert.rejects(files.size('none'));
     await assert.rejects(files.sha256('none'));
     await assert.rejects(files.move('none', 'b'));
@@ -65,6 +66,12 @@ export const FILES_CONTRACT = Object.entries<(files: FileService) => Promise<voi
     await assert.rejects(files.appendFile('none', 'a'));
     await assert.rejects(files.appendFile('a', 'none'));
     assert.deepEqual(await listing(files, ''), ['a 1']);
+  },
+
+  'overwriteBytes changes only the bytes at the position': async files => {
+    await files.writeText('a', 'abcde');
+    await files.overwriteBytes('a', 1, Uint8Array.of(0x58, 0x59));
+    assert.equal(await files.readText('a'), 'aXYde');
   },
 
   'appended bytes and files follow each other exactly': async files => {

@@ -39,6 +39,11 @@ export const createPhoneFileLibraries = (os: 'ios' | 'android') => {
       if (!ios && length > 0 && rest.length === 0) throw new Error('Negative length.');
       return (ios && length === 0 ? rest : rest.subarray(0, length)).toString('base64');
     },
+    write: async (path: string, base64: string, position: number) => {
+      const descriptor = disk.openSync(path, disk.constants.O_RDWR | disk.constants.O_CREAT);
+      disk.writeSync(descriptor, base64, position, 'base64');
+      disk.closeSync(descriptor);
+    },
     moveFile: async (from: string, to: string) => {
       refuseOnIos(to);
       disk.renameSync(from, to);

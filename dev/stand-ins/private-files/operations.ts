@@ -74,6 +74,14 @@ const operations = {
     new TextDecoder('utf-8', { ignoreBOM: true }).decode(await (await read(path)).arrayBuffer()),
   readBytes: async (path: string, position: number, length: number) =>
     new Uint8Array(await (await read(path)).slice(position, position + length).arrayBuffer()),
+  overwriteBytes: async (path: string, position: number, bytes: Uint8Array) => {
+    const access = await (await fileAt(path)).createSyncAccessHandle();
+    try {
+      access.write(bytes, { at: position });
+    } finally {
+      access.close();
+    }
+  },
   appendFile: async (path: string, source: string) => {
     await fileAt(path);
     await write(path, await read(source), 'append');

@@ -1,4 +1,5 @@
 import { hasPlan, WATERMARK } from '@/billing';
+import { stampFile } from '@/graphics';
 import { bandText, finishStamps, jobFile, pairsOf } from '@/jobs';
 import { settingsOf } from '@/profile';
 import type { Job, Workspace } from '@/storage';
@@ -27,13 +28,14 @@ const copyToShow = async (
   }
   if (photo.originalStatus !== 'ok') return null;
 
-  const { files, graphics } = workspace.services;
   const path = `${workFolder}/${photo.id}.jpg`;
-  await files.makeFolder(workFolder);
-  const size = await graphics.draw('stamp', {
-    from: [jobFile(workspace, job.id, photo.originalPath)],
-    to: [path, `${workFolder}/${photo.id}-thumbnail.jpg`],
-    input: { bandText: bandText(job, { ...stored, ...photo }), thumbnailEdge: 64 },
+  await workspace.services.files.makeFolder(workFolder);
+  const size = await stampFile(workspace.services, {
+    originalPath: jobFile(workspace, job.id, photo.originalPath),
+    handoverPath: path,
+    thumbnailPath: `${workFolder}/${photo.id}-thumbnail.jpg`,
+    bandText: bandText(job, { ...stored, ...photo }),
+    thumbnailEdge: 64,
   });
   return { path, ...size };
 };

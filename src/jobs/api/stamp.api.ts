@@ -1,3 +1,4 @@
+import { stampFile } from '@/graphics';
 import { messageOf, UNREADABLE_PICTURE } from '@/helpers/errors.helper';
 import type { Workspace } from '@/storage';
 import { bandText } from '../helpers/band.helper';
@@ -15,7 +16,7 @@ import {
 } from './photo-files.api';
 
 const drawStamp = async (workspace: Workspace, jobId: string, photoId: string) => {
-  const { files, graphics } = workspace.services;
+  const { files } = workspace.services;
   const inJob = (path: string) => jobFile(workspace, jobId, path);
   const job = await readJob(workspace, jobId);
   const photo = findPhoto(job, photoId);
@@ -24,10 +25,12 @@ const drawStamp = async (workspace: Workspace, jobId: string, photoId: string) =
 
   await withDrafts(files, jobId, async folder => {
     const [handover, thumbnail] = [`${folder}/handover.jpg`, `${folder}/thumbnail.jpg`];
-    const size = await graphics.draw('stamp', {
-      from: [inJob(photo.originalPath)],
-      to: [handover, thumbnail],
-      input: { bandText: bandText(job, photo), thumbnailEdge: THUMBNAIL_EDGE },
+    const size = await stampFile(workspace.services, {
+      originalPath: inJob(photo.originalPath),
+      handoverPath: handover,
+      thumbnailPath: thumbnail,
+      bandText: bandText(job, photo),
+      thumbnailEdge: THUMBNAIL_EDGE,
     });
     const stamp = { path: stampedPathOf(photo), sha256: await files.sha256(handover), ...size };
 

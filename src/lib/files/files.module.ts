@@ -72,6 +72,12 @@ export const files: FileService = {
     await BlobUtil.fs.appendFile(await writable(path), toBase64(bytes), 'base64');
   },
 
+  overwriteBytes: async (path, position, bytes) => {
+    // `fs.write` would create a missing file.
+    if (!(await exists(path))) throw new Error(`${path} does not exist.`);
+    await fs.write(absolutePath(path), toBase64(bytes), position, 'base64');
+  },
+
   appendFile: async (path, source) => {
     const [before, added] = await Promise.all([size(path), size(source)]);
     await BlobUtil.fs.appendFile(absolutePath(path), absolutePath(source), 'uri');

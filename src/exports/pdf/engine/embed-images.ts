@@ -1,5 +1,5 @@
 import type { PDFRef } from '@cantoo/pdf-lib';
-import { readJpegFrame } from '@/helpers/jpeg-frame.helper';
+import { readJpegHeader } from '@/helpers/jpeg-header.helper';
 import type { FileService, Size } from '@/interfaces';
 import type { Mask } from './device-text';
 import type { ObjectWriter } from './object-writer';
@@ -18,12 +18,12 @@ export const createImageEntries = (size: Size, colorSpace: string) => ({
 });
 
 const readJpegEntries = async (files: FileService, path: string) => {
-  const [frame, bytes] = await Promise.all([readJpegFrame(files, path), files.size(path)]);
-  const colorSpace = frame && COLOR_SPACES[frame.channels];
-  if (!frame || !colorSpace) {
-    throw new Error(`The picture ${path.split('/').pop()} is not a JPEG that a PDF can show.`);
+  const [header, bytes] = await Promise.all([readJpegHeader(files, path), files.size(path)]);
+  const colorSpace = COLOR_SPACES[header.channelCount];
+  if (!colorSpace) {
+    throw new Error(`${path} has channelCount ${header.channelCount}; expected 1 or 3`);
   }
-  return { ...createImageEntries(frame, colorSpace), Filter: 'DCTDecode', Length: bytes };
+  return { ...createImageEntries(header, colorSpace), Filter: 'DCTDecode', Length: bytes };
 };
 
 /** Appends each JPEG file as the object that `refsByPath` reserved for it. */
