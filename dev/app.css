@@ -19,6 +19,11 @@ body,
   scrollbar-width: none;
 }
 
+/* A multiline input on a phone grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .withheld {
   max-width: 440px;
   margin: auto;

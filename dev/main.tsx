@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { messageOf } from '@/helpers/errors.helper';
 import './app.css';
 import './controls';
-import { loadFonts, prepareFiles } from './prepare-browser';
+import { loadFonts, prepareFiles, suppressEmulatedPhotoClicks } from './prepare-browser';
 
 const root = createRoot(
   document.body.appendChild(Object.assign(document.createElement('div'), { id: 'app' }))
@@ -38,4 +38,5 @@ const explain = (error: unknown) =>
     </main>
   );
 
+suppressEmulatedPhotoClicks();
 void prepareFiles().then(start, explain);

@@ -28,3 +28,19 @@ export const prepareFiles = async () => {
 
 /** A phone has its fonts before the first frame, so no text is measured in another face. */
 export const loadFonts = () => Promise.all([...document.fonts].map(font => font.load()));
+
+/**
+ * A touch browser emulates a click after `touchend`. On the photo, that click would hit the sheet
+ * that the tap has just opened.
+ */
+export const suppressEmulatedPhotoClicks = () =>
+  addEventListener(
+    'touchend',
+    event => {
+      const isOnPhoto =
+        event.target instanceof Element &&
+        event.target.closest(':has(> [aria-label^="Photo of "])');
+      if (isOnPhoto && event.cancelable) event.preventDefault();
+    },
+    { capture: true }
+  );

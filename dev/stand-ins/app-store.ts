@@ -22,7 +22,7 @@ interface AppStoreOptions {
   manageSubscription: Billing['manageSubscription'];
 }
 
-export const SAMPLE_PRICES = { weekly: '$4.99', yearly: '$59.99', lifetime: '$149.99' };
+const SAMPLE_PRICES = { weekly: '$4.99', yearly: '$59.99', lifetime: '$149.99' };
 
 /** An app store that behaves as `state` says, for the dev app and the tests alike. */
 export const createAppStore = (options: AppStoreOptions): Billing => {

@@ -9,8 +9,6 @@ import { blobOfBase64, shootScene } from '../scenes/shoot';
 import { writeBlob } from './files';
 import { permissionOf } from './sensor';
 
-export { shootScene };
-
 const Viewfinder = ({ ref, subject, active, torch, zoom, ...events }: ViewfinderProps) => {
   const { name, phase } = subject;
   const { cameraState, heading, turn, nextPhoto } = useStore(controls);

@@ -4,7 +4,6 @@ export {
   formatPercent,
   formatTemperature,
   formatVolume,
-  formatVolumes,
   METHOD_NAMES,
   strengthPct,
 } from './helpers/measures.helper';

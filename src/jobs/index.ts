@@ -10,7 +10,6 @@ export { finishDeletions, readJob, updateJob } from './api/jobs.api';
 export { listJobs } from './api/summaries.api';
 export { refuseIfLocked } from './helpers/job-rules.helper';
 export {
-  afterPhotoOf,
   beforePhotos,
   firstMissingStop,
   noticePhotoOf,
@@ -36,10 +35,9 @@ export { bandText, subjectOf } from './helpers/band.helper';
 
 // Pins
 export { addDamageType } from './actions/add-damage-type.action';
-export { deletePin, restorePin } from './actions/delete-pin.action';
+export { deletePin } from './actions/delete-pin.action';
 export { editPin } from './actions/edit-pin.action';
 export { placePin } from './actions/place-pin.action';
 export { damageTypesSpec, readDamageTypes } from './api/damage-types.api';
-export type { NumberedPin } from './helpers/job.helper';
-export { MARKER_SIZE, markerAt } from './helpers/marker.helper';
+export { MARKER_PATH, MARKER_SIZE, markerAt } from './helpers/marker.helper';
 export { pointOf, shownBox } from './helpers/zoom.helper';

@@ -1,7 +1,7 @@
-export { useJob } from './hooks/useJob';
 export { useJobList } from './hooks/useJobList';
 export { withJob, type JobPageProps } from './components/withJob';
 export { PhotoViewer } from './components/viewer/PhotoViewer';
 export { useLocationWatch } from './hooks/useLocationWatch';
 export { CameraView } from './components/camera/CameraView';
+export { ServicesField } from './components/ServicesField';
 export { Thumbnail } from './components/Thumbnail';

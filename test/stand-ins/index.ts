@@ -52,5 +52,3 @@ export const createTestServices = ({ root = join(tempFolder(), 'app') } = {}) =>
 
   return { ...services, root, faults };
 };
-
-export type TestServices = ReturnType<typeof createTestServices>;

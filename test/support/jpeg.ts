@@ -1,7 +1,7 @@
 import piexif from 'piexifjs';
 import sharp from 'sharp';
 
-export interface Mark {
+interface Mark {
   /** Fractions of the upright picture. */
   x: number;
   y: number;

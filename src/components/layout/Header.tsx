@@ -29,7 +29,7 @@ export const Header = ({ title, subtitle, leading = <BackButton />, trailing }: 
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" tone="header-muted" numberOfLines={1}>
+          <Text variant="caption" tone="header-muted" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

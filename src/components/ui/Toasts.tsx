@@ -61,6 +61,8 @@ export const ToastHost = () => (
     type="app"
     config={config}
     position="bottom"
+    // The swipe handler takes any touch that moves 2 points, so a gloved press would miss Undo.
+    swipeable={false}
     bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
   />
 );

@@ -5,6 +5,8 @@ import { clamp, isNear, pointOf, type Point } from './zoom.helper';
 
 /** A marker's touch target: a square around its head. Its tip is half of this from the middle. */
 export const MARKER_SIZE = 48;
+/** SVG path in a square of `MARKER_SIZE`: the head is centered, the tip is on the bottom edge. */
+export const MARKER_PATH = 'M24 47 12.6 33.8a15 15 0 1 1 22.8 0z';
 const REACH = MARKER_SIZE / 2;
 const HEAD_RADIUS = 17;
 

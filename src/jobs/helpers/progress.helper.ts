@@ -11,7 +11,7 @@ export const formatProgress = (resolved: number, stops: number): string =>
 export const walkProgress = (job: Job): string =>
   formatProgress(resolvedStops(job), job.stops.length);
 
-export const pinsOn = (job: Job, photos: Photo[]): Pin[] => {
+const pinsOn = (job: Job, photos: Photo[]): Pin[] => {
   const ids = new Set(photos.map(photo => photo.id));
   return job.pins.filter(pin => ids.has(pin.photoId));
 };

@@ -1,5 +1,5 @@
 import type { Box } from '@/helpers/box.helper';
-import { MARKER_SIZE, markerAt, pointOf, shownBox } from '@/jobs';
+import { MARKER_PATH, MARKER_SIZE, markerAt, pointOf, shownBox } from '@/jobs';
 import type { ExportPhoto } from '../../interfaces/export-source.interface';
 import type { PdfDocument, PdfPage, Point } from '../engine';
 import {
@@ -17,8 +17,6 @@ import { toJpegFile, type StampedCopy } from './stamped-copy';
 
 type Pin = ExportPhoto['pins'][number];
 
-/** The on-screen marker, in a square of `MARKER_SIZE` with its tip on the bottom edge. */
-const MARKER_PATH = 'M24 47 12.6 33.8a15 15 0 1 1 22.8 0z';
 const MARKER_SCALE = 0.55;
 const BADGE_RADIUS = 8;
 const CROP_SIZE = 56;

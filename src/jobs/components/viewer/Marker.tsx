@@ -6,14 +6,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { Text, usePalette } from '@/components';
-import { MARKER_SIZE, markerAt } from '../../helpers/marker.helper';
+import { MARKER_PATH, MARKER_SIZE, markerAt } from '../../helpers/marker.helper';
 import type { Spot } from '../../helpers/pin.helper';
 import { shownBox } from '../../helpers/zoom.helper';
 import type { PinDrag } from './usePhotoGestures';
 import type { Lens } from './useZoom';
-
-/** A head in the middle of the square, whose outline ends in a tip at the bottom edge. */
-const SHAPE = 'M24 47 12.6 33.8a15 15 0 1 1 22.8 0z';
 
 /** A pin's number keeps its size, since the disc around it does. */
 const PinNumber = ({ text }: { text: string }) => (
@@ -75,7 +72,7 @@ export const Marker = ({
     <Animated.View {...props} style={[styles.marker, placed]}>
       <Animated.View style={[StyleSheet.absoluteFill, turned]}>
         <Svg width={MARKER_SIZE} height={MARKER_SIZE}>
-          <Path d={SHAPE} fill={pin} stroke={white} strokeWidth={2} strokeLinejoin="round" />
+          <Path d={MARKER_PATH} fill={pin} stroke={white} strokeWidth={2} strokeLinejoin="round" />
         </Svg>
       </Animated.View>
       <PinNumber text={text} />

@@ -85,12 +85,7 @@ export const PinnedPhoto = ({ uri, label, lens, pins, onOpenPin, editing }: Prop
   const size = { width, height };
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        className="overflow-hidden bg-band"
-        style={stage.frame}
-        // Suppresses a browser's emulated click, which would hit the sheet that the tap opened.
-        onTouchEnd={event => event.cancelable && event.preventDefault()}>
+      <View collapsable={false} className="overflow-hidden bg-band" style={stage.frame}>
         <Animated.View accessible role="img" aria-label={label} style={[size, placed]}>
           <Picture uri={uri} size={size} onError={onError} />
           {isZoomed && <FullDetail uri={uri} size={size} original={stage.picture} />}

@@ -1,19 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
-import {
-  ask,
-  Button,
-  ChooseMany,
-  FormField,
-  Screen,
-  Section,
-  toast,
-  ToggleRow,
-  useSubmit,
-} from '@/components';
-import { SERVICES, STOP_NAMES } from '@/constants/trade';
+import { ask, Button, FormField, Screen, Section, toast, ToggleRow, useSubmit } from '@/components';
+import { SERVICES } from '@/constants/trade';
 import { useAction } from '@/hooks';
 import type { PageProps } from '@/interfaces';
+import { ServicesField } from '@/jobs/ui';
 import { deleteClause, resetClause, saveClause } from '../../actions/edit-clauses.action';
 import { LegalNotice } from '../../components/LegalNotice';
 import { clauseFormSchema, standardClause, type ClauseForm } from '../../helpers/template.helper';
@@ -84,20 +75,7 @@ export const ClausePage = withTemplate<PageProps<'Clause'>>(({ template, route, 
         style={{ minHeight: 180 }}
       />
       <Section title="Shown for these services">
-        <Controller
-          control={control}
-          name="services"
-          render={({ field, fieldState }) => (
-            <ChooseMany
-              label="Services"
-              options={SERVICES}
-              nameOf={service => STOP_NAMES[service]}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <ServicesField control={control} name="services" />
       </Section>
       <Controller
         control={control}

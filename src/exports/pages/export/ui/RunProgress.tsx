@@ -1,9 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button, Progress } from '@/components';
+import { useDoubleTapWindow } from '@/hooks';
 import type { ExportProgress } from '../../../interfaces/export-run.interface';
-
-/** Cancel replaces "Generate and share" in place, so it ignores the second tap of a double tap. */
-const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 interface Props {
   progress: ExportProgress;
@@ -11,12 +9,9 @@ interface Props {
 }
 
 export const RunProgress = ({ progress, onCancel }: Props) => {
-  const [isCancelEnabled, setCancelEnabled] = useState(false);
+  // Cancel replaces "Generate and share" in place, so it ignores the second tap of a double tap.
+  const isCancelDisabled = useDoubleTapWindow();
   const [isCanceling, setCanceling] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setCancelEnabled(true), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <>
@@ -24,7 +19,7 @@ export const RunProgress = ({ progress, onCancel }: Props) => {
       <Button
         title="Cancel"
         variant="outline"
-        disabled={!isCancelEnabled}
+        disabled={isCancelDisabled}
         busy={isCanceling}
         onPress={() => {
           setCanceling(true);

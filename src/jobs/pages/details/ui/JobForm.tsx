@@ -12,10 +12,11 @@ import {
   type IconName,
   type Scroller,
 } from '@/components';
-import { ELEVATIONS, SERVICES, STOP_NAMES, SURFACES } from '@/constants/trade';
+import { ELEVATIONS, SURFACES } from '@/constants/trade';
 import { capitalize, countOf } from '@/helpers/text.helper';
 import type { Job, Templates, Workspace } from '@/storage';
 import { useTemplates } from '@/waivers/ui';
+import { ServicesField } from '../../../components/ServicesField';
 import { jobDetailsSchema, type JobDetails } from '../../../helpers/job-details.helper';
 import { TemplateChoice, templateOr } from './TemplateChoice';
 
@@ -83,20 +84,7 @@ const Form = ({
         enterKeyHint="done"
       />
       <Section title="Services">
-        <Controller
-          control={control}
-          name="services"
-          render={({ field, fieldState }) => (
-            <ChooseMany
-              label="Services"
-              options={SERVICES}
-              nameOf={service => STOP_NAMES[service]}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <ServicesField control={control} name="services" />
       </Section>
       <Section title="Surfaces">
         <Controller
