@@ -71,7 +71,8 @@ test('a double tap on the photo does not pick the type that opens under it', asy
 test('a double tap on a type creates one pin', async ({ page }) => {
   await openPicker(page);
   await getButton(page, 'Artillery fungus').dblclick();
-  await expect(pinMarker(page, 1).or(typePicker(page))).toBeVisible();
+  // By label, not role: the second tap may reopen the picker, which hides the page from role queries.
+  await expect(page.getByLabel('Pin 1', { exact: true })).toBeAttached();
   await reopenFirstPhoto(page);
   await expect(getPinRows(page)).toHaveText([/^1Artillery fungus/]);
 });
