@@ -2,6 +2,7 @@ import type { Services } from '@/interfaces';
 import { finishStamps } from '@/jobs';
 import { compassOf } from '@/jobs/store/compass.store';
 import { loadSettings, saveProfile } from '@/profile';
+import { pickLogo } from '@/profile/actions/pick-logo.action';
 import { profileDocument } from '@/profile/api/profile.api';
 import { openWorkspace } from '@/storage';
 import { ensureInkImages } from '@/waivers';
@@ -17,7 +18,6 @@ const PROFILE = {
   email: 'hi@example.com',
   policyNo: 'GL-0048213',
   taxId: '00-0000000',
-  logo: null,
   signature: CONTRACTOR_SIGNATURE,
 };
 
@@ -39,7 +39,7 @@ export const loadSamplesIfRequested = async (
   const completeStep = () => onProgress(++completedStepCount / STEP_COUNT);
   onProgress(0);
   await loadSettings(workspace);
-  if (isFreshInstall) await saveProfile(workspace, PROFILE);
+  if (isFreshInstall) await saveProfile(workspace, { ...PROFILE, logo: await pickLogo(workspace) });
   workspace.onClose(compassOf(workspace).watch());
 
   const backgroundTasks: Promise<unknown>[] = [];

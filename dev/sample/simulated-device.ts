@@ -2,10 +2,12 @@ import { createEmitter } from '@/helpers/emitter.helper';
 import { toMoment } from '@/helpers/time.helper';
 import type { Services } from '@/interfaces';
 import { DEFAULT_FIX } from '../controls';
+import { writeBlob } from '../stand-ins/files';
+import { renderLogo } from './logo';
 
 const HOUR_MS = 3_600_000;
 
-/** Wraps `baseServices` with a clock, location and compass that the caller controls. */
+/** Wraps `baseServices` with a scripted clock, location, compass and image picker. */
 export const createSimulatedDevice = (baseServices: Services) => {
   const headingEmitter = createEmitter<number>();
   const grantPermission = async () => 'granted' as const;
@@ -15,6 +17,12 @@ export const createSimulatedDevice = (baseServices: Services) => {
     ...baseServices,
     clock: { now: () => toMoment(nowMs) },
     compass: { watch: headingEmitter.on },
+    imagePicker: {
+      pick: async path => {
+        await writeBlob(path, await renderLogo());
+        return true;
+      },
+    },
     location: {
       permission: grantPermission,
       requestPermission: grantPermission,

@@ -31,7 +31,7 @@ export const lockAsSigned = async (context: SampleContext) => {
   await confirmPhotos(workspace, { jobId, seen: true });
   await saveSignature(workspace, { jobId, ink: CUSTOMER_SIGNATURE });
   device.advanceClock(40);
-  await signWaiver(workspace, { jobId, signerName: 'Sample Signer' });
+  await signWaiver(workspace, { jobId, signerName: 'Property Owner' });
 };
 
 export const lockAsAbsent = async (context: SampleContext) => {
