@@ -28,12 +28,16 @@ export const readPdf = async (bytes: Uint8Array) => {
   const content: { title: string; author: string; pages: PageContent[] } = JSON.parse(
     (await runReader(file)).toString()
   );
-  const pages = content.pages.map((page, index) => ({
-    ...page,
-    /** With single spaces, so that a sentence matches wherever it wrapped. */
-    text: page.lines.join(' ').replace(/\s+/g, ' ').trim(),
+  const pages = content.pages.map((page, index) => {
     /** At scale 1, a pixel is a point. */
-    render: async (scale = 1) => readPixels(await runReader(file, `${index + 1}`, `${scale}`)),
-  }));
+    const renderPng = (scale = 1) => runReader(file, `${index + 1}`, `${scale}`);
+    return {
+      ...page,
+      /** With single spaces, so that a sentence matches wherever it wrapped. */
+      text: page.lines.join(' ').replace(/\s+/g, ' ').trim(),
+      renderPng,
+      render: async (scale = 1) => readPixels(await renderPng(scale)),
+    };
+  });
   return { ...content, pages, text: pages.map(page => page.text).join(' ') };
 };

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { chromium, type Page } from '@playwright/test';
-import { chromiumPath } from '../../test/journeys/support/chromium';
-import { openApp } from '../../test/journeys/support/fixtures';
-import { tempFolder } from '../../test/support/temp-folder';
+import { chromiumPath } from '../journeys/support/chromium';
+import { openApp } from '../journeys/support/fixtures';
+import { tempFolder } from './temp-folder';
 
 const FILES_PER_BATCH = 500;
 
