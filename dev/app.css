@@ -19,6 +19,15 @@ body,
   scrollbar-width: none;
 }
 
+/*
+ * On a phone, a covered screen keeps its layout. The web stack sets `display: none`, under which
+ * FlashList measures every row as 0 high and so renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A multiline input on a phone grows with its text. */
 textarea {
   field-sizing: content;
