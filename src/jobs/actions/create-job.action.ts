@@ -10,6 +10,7 @@ export const createJob = async (workspace: Workspace, input: JobDetails): Promis
   return insertJob(workspace, {
     id: newDatedId(createdAt),
     ...details,
+    clauseOverrides: {},
     status: 'draft',
     createdAt,
     lockedAt: null,
@@ -18,6 +19,7 @@ export const createJob = async (workspace: Workspace, input: JobDetails): Promis
     pins: [],
     waiver: null,
     absence: null,
+    absenceReasonDraft: '',
     seal: null,
     inkImages: [],
     chemicals: [],

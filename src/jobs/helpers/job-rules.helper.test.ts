@@ -1,6 +1,6 @@
 import { addJob, relaunch, setUpApp } from '../../../test/support/app';
 import { addChemical } from '../../../test/support/chemicals';
-import { addPhoto, shootMissingStops } from '../../../test/support/photos';
+import { addNoticePhoto, addPhoto, shootMissingStops } from '../../../test/support/photos';
 import { fillWaiver, recordAbsent, signJob } from '../../../test/support/waivers';
 import { editJob } from '../actions/edit-job.action';
 import { clearNoAccess, markNoAccess } from '../actions/no-access.action';
@@ -52,9 +52,19 @@ describe('an unfinished signature', () => {
     ({ waiver } = await fillWaiver(app, job.id));
   });
 
-  test('is cleared when the evidence changes', async () => {
-    const saved = await markRight('Dog in yard');
-    expect(saved.waiver).toEqual({ ...waiver, photosSeen: false, signature: null });
+  test.each([
+    ['a no-access reason changes', () => markRight('Dog in yard')],
+    ['the surfaces change', () => patchJob({ surfaces: ['wood', 'stucco'] })],
+    ['a door notice is photographed', () => addNoticePhoto(app, job)],
+  ])('is cleared when %s', async (_name, changeEvidence) => {
+    await changeEvidence();
+    const saved = await readJob(workspace, job.id);
+    expect(saved.waiver).toEqual({
+      ...waiver,
+      photosSeen: false,
+      signature: null,
+      signatureDrawnAt: null,
+    });
   });
 
   test('is kept by writes that leave the evidence unchanged', async () => {

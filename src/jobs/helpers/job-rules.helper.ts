@@ -16,8 +16,13 @@ export const refuseIfLocked = (job: Job): void => {
 export const outdatesSnapshot = (before: Signable, after: Signable): boolean =>
   differ(job => [job.customerName, job.site, [...job.services].sort()], before, after);
 
-/** What the customer is shown before confirming the photos. */
-const evidence = (job: Job) => [job.stops, beforePhotos(job).map(photo => photo.id), job.pins];
+/** The sealed facts that can still change while a snapshot is open. */
+const selectEvidence = (job: Job) => [
+  job.stops,
+  [...job.surfaces].sort(),
+  job.photos.filter(photo => photo.phase !== 'after').map(photo => photo.id),
+  job.pins,
+];
 
 /** A locked job takes chemical entries, after shots, and the copies that were still to be made. */
 const guardLock = (before: Job, after: Job) => {
@@ -60,8 +65,8 @@ export const applyJobRules = (before: Job | null, changed: Job): Job => {
     if (outdatesSnapshot(before, job)) {
       throw new Refusal('Discard the open waiver before changing the customer, site or services.');
     }
-    if (differ(evidence, before, job)) {
-      job.waiver = { ...job.waiver, photosSeen: false, signature: null };
+    if (differ(selectEvidence, before, job)) {
+      job.waiver = { ...job.waiver, photosSeen: false, signature: null, signatureDrawnAt: null };
     }
   }
   return job;

@@ -21,6 +21,8 @@ export const jobSchema = z.object({
   surfaces: z.array(z.enum(SURFACES)),
   services: z.array(z.enum(SERVICES)),
   templateId: idSchema,
+  /** Clauses switched on or off for this job only, by template id and then by clause key. */
+  clauseOverrides: z.record(idSchema, z.record(z.string(), z.boolean())),
   status: z.enum(['draft', 'walked', 'signing', 'signed', 'absent']),
   createdAt: momentSchema,
   lockedAt: momentSchema.nullable(),
@@ -30,6 +32,8 @@ export const jobSchema = z.object({
   pins: z.array(pinSchema),
   waiver: waiverSchema.nullable(),
   absence: absenceSchema.nullable(),
+  /** The absence form's unsubmitted text. It is never part of the record. */
+  absenceReasonDraft: z.string(),
   /** The text of record.json and its hash, from the lock on. */
   seal: z.object({ text: z.string(), sha256: sha256Schema }).nullable(),
   /** PNGs of the signatures and initials, drawn from their strokes after the lock. */

@@ -26,8 +26,10 @@ const recordedPhotoSchema = photoSchema
 export type RecordedPhoto = z.infer<typeof recordedPhotoSchema>;
 
 const recordedWaiverSchema = waiverSchema
-  .pick({ openedAt: true, statements: true, photosSeen: true, signerName: true, signerRole: true })
+  .pick({ openedAt: true, photosSeen: true, signerName: true, signerRole: true })
   .extend({
+    /** `photosSeen` is the sentence that the checkbox showed at signing. */
+    statements: waiverSchema.shape.statements.omit({ noPhotos: true }),
     clauses: z.array(
       wordingSchema.extend({
         initials: initialsSchema
@@ -36,6 +38,7 @@ const recordedWaiverSchema = waiverSchema
       })
     ),
     signatureSha256: sha256Schema,
+    signatureDrawnAt: momentSchema,
     signedAt: momentSchema,
     fix: fixSchema.nullable(),
   });

@@ -43,13 +43,15 @@ export const waiverSchema = z.object({
   /** Its logo is a copy in the job's folder. */
   business: profileSchema,
   clauses: z.array(wordingSchema).min(1),
-  /** The sentences beside the checkbox and under the signature. */
-  statements: z.object({ photosSeen: z.string(), consent: z.string() }),
+  /** The checkbox shows `photosSeen`, or `noPhotos` while the job has no before photo. */
+  statements: z.object({ photosSeen: z.string(), noPhotos: z.string(), consent: z.string() }),
   initials: z.array(initialsSchema),
   photosSeen: z.boolean(),
   signerName: z.string(),
   signerRole: z.enum(SIGNER_ROLES).nullable(),
   signature: inkSchema.nullable(),
+  /** The time of the signature's last stroke. `signedAt` is the time of the tap on "Sign". */
+  signatureDrawnAt: momentSchema.nullable(),
   signedAt: momentSchema.nullable(),
   fix: fixSchema.nullable(),
 });

@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import { deletePhoto, markNoAccess, placePin, readDamageTypes, readJob } from '@/jobs';
 import { addJob, relaunch, setUpApp } from '../../../test/support/app';
 import { addPhoto, shootMissingStops } from '../../../test/support/photos';
-import { fillWaiver, INITIALS } from '../../../test/support/waivers';
+import { fillWaiver, INITIALS, signJob } from '../../../test/support/waivers';
 import { resetClause, saveClause } from './edit-clauses.action';
 import { applyInitials, saveInitials, saveSignature, saveSignerName } from './fill-waiver.action';
 import { discardSnapshot, startSigning } from './start-signing.action';
@@ -121,6 +121,7 @@ test.each([
     ...waiver,
     photosSeen: false,
     signature: null,
+    signatureDrawnAt: null,
   });
 });
 
@@ -134,4 +135,38 @@ test('the confirmation and signature are cleared when a no-access reason changes
   await markNoAccess(workspace, { ...stopInput, reason: 'Dog in yard' });
   const { waiver } = await readJob(workspace, gatedJob.id);
   expect(waiver).toMatchObject({ photosSeen: false, signature: null });
+});
+
+describe('the sealed photo statement', () => {
+  const markStops = async stops => {
+    for (const { id: stopId } of stops) {
+      await markNoAccess(workspace, { jobId, stopId, reason: 'Locked gate' });
+    }
+  };
+  const signAndReadStatement = async () =>
+    JSON.parse((await signJob(app, jobId)).seal.text).waiver.statements.photosSeen;
+
+  beforeEach(async () => {
+    job = await addJob(app);
+    jobId = job.id;
+    await markStops(job.stops);
+  });
+
+  test('says that there are no photos when every stop is no access', async () => {
+    expect(await signAndReadStatement()).toContain('no pre-wash photos could be taken');
+  });
+
+  test('follows a first photo taken while the snapshot is open', async () => {
+    await fillWaiver(app, jobId);
+    await addPhoto(app, job);
+    expect(await signAndReadStatement()).toContain('I have seen the pre-wash photos');
+  });
+
+  test('follows the last photo deleted while the snapshot is open', async () => {
+    const photo = await addPhoto(app, job);
+    await fillWaiver(app, jobId);
+    await deletePhoto(workspace, { jobId, photoId: photo.id });
+    await markStops(job.stops.slice(0, 1));
+    expect(await signAndReadStatement()).toContain('no pre-wash photos could be taken');
+  });
 });

@@ -80,5 +80,10 @@ export const saveSignerRole = (
 ) => fill(workspace, jobId, () => ({ signerRole }));
 
 /** Null clears it. */
-export const saveSignature = (workspace: Workspace, { jobId, ink }: OfJob & { ink: Ink | null }) =>
-  fill(workspace, jobId, () => ({ signature: accept(markSchema, ink) }));
+export const saveSignature = (
+  workspace: Workspace,
+  { jobId, ink }: OfJob & { ink: Ink | null }
+) => {
+  const signatureDrawnAt = ink ? workspace.services.clock.now() : null;
+  return fill(workspace, jobId, () => ({ signature: accept(markSchema, ink), signatureDrawnAt }));
+};

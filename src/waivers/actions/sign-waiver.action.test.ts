@@ -98,6 +98,17 @@ test('opened at 09:00 and signed at 09:20, it says 09:20, though the fix came la
   });
 });
 
+test('a signature drawn three days before the tap on "Sign" is sealed with both times', async () => {
+  const signatureDrawnAt = '2027-04-14T09:05:00.000-04:00';
+  const signedAt = '2027-04-17T16:00:00.000-04:00';
+  clock.set(signatureDrawnAt);
+  await fillWaiver(app, jobId);
+  clock.set(signedAt);
+  giveFix(app);
+  const { seal } = await signWaiver(workspace, { jobId });
+  expect(JSON.parse(seal.text).waiver).toMatchObject({ signatureDrawnAt, signedAt });
+});
+
 test('with no fix in ten seconds it signs without one, not with an old one', async () => {
   await fillWaiver(app, jobId);
   clock.advance(60_000);

@@ -104,5 +104,6 @@ export const STANDARD_TEMPLATE: Template = {
 
 export const STATEMENTS: Waiver['statements'] = {
   photosSeen: 'I have seen the pre-wash photos and the damage marked on them.',
+  noPhotos: 'I understand that no pre-wash photos could be taken, for the reasons listed.',
   consent: 'I agree to initial and sign this waiver electronically.',
 };

@@ -4,12 +4,13 @@ import { inkText } from '@/helpers/ink.helper';
 import type { Ink } from '@/interfaces';
 import { numberedPins, photosOfStop } from '@/jobs';
 import { recordSchema, type ConditionRecord, type Job, type Profile, type Waiver } from '@/storage';
-import { initialsFor } from './waiver.helper';
+import { getPhotoStatement, initialsFor } from './waiver.helper';
 
 export const inkHash = (ink: Ink): string => sha256OfText(inkText(ink));
 
-const signedWaiver = (waiver: Waiver) => ({
+const buildSignedWaiver = (job: Job, waiver: Waiver) => ({
   ...waiver,
+  statements: { ...waiver.statements, photosSeen: getPhotoStatement(job, waiver) },
   signatureSha256: waiver.signature && inkHash(waiver.signature),
   clauses: waiver.clauses.map(clause => {
     const initials = initialsFor(waiver, clause.key);
@@ -37,7 +38,7 @@ export const buildRecord = (job: Job, business: Profile): ConditionRecord => {
         pins: pins.filter(pin => pin.photoId === photo.id),
       })),
     })),
-    waiver: job.waiver?.signedAt ? signedWaiver(job.waiver) : null,
+    waiver: job.waiver?.signedAt ? buildSignedWaiver(job, job.waiver) : null,
     absence: job.absence && {
       ...job.absence,
       noticePhoto: notices.find(({ id }) => id === noticeId),

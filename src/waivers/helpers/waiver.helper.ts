@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/helpers/errors.helper';
 import { countOf, typedText } from '@/helpers/text.helper';
-import { firstMissingStop, refuseIfLocked } from '@/jobs';
+import { beforePhotos, firstMissingStop, refuseIfLocked } from '@/jobs';
 import type { Initials, Job, Profile, Waiver } from '@/storage';
 
 export const CLAUSE_NEEDED = 'Switch on at least one clause.';
@@ -22,6 +22,7 @@ export const UNFILLED = {
   signerName: '',
   signerRole: null,
   signature: null,
+  signatureDrawnAt: null,
   signedAt: null,
   fix: null,
 } satisfies Partial<Waiver>;
@@ -36,6 +37,10 @@ export const openWaiverOf = (job: Job): Waiver => {
   if (!job.waiver) throw new Refusal('This waiver is not open. Start signing again.');
   return job.waiver;
 };
+
+/** The sentence that the customer confirms, which depends on whether the job has before photos. */
+export const getPhotoStatement = (job: Job, { statements }: Waiver): string =>
+  beforePhotos(job).length > 0 ? statements.photosSeen : statements.noPhotos;
 
 export const initialsFor = (waiver: Waiver, clauseKey: string): Initials | undefined =>
   waiver.initials.find(initials => initials.clauseKey === clauseKey);

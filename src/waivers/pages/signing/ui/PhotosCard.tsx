@@ -6,7 +6,7 @@ import { beforePhotos } from '@/jobs';
 import type { Job, Waiver } from '@/storage';
 import { confirmPhotos } from '../../../actions/fill-waiver.action';
 import { PhotoStrip } from '../../../components/PhotoStrip';
-import { clausesLeft } from '../../../helpers/waiver.helper';
+import { clausesLeft, getPhotoStatement } from '../../../helpers/waiver.helper';
 import { StepTitle } from './StepTitle';
 
 interface Props {
@@ -22,7 +22,7 @@ const describe = (photos: number, pins: number) => {
 };
 
 export const PhotosCard = ({ job, waiver, onOpen }: Props) => {
-  const { photosSeen, statements } = waiver;
+  const { photosSeen } = waiver;
   const confirm = useAction(confirmPhotos);
   const isNext = !photosSeen && clausesLeft(waiver).length === 0;
 
@@ -38,7 +38,7 @@ export const PhotosCard = ({ job, waiver, onOpen }: Props) => {
         className="mt-1 min-h-14 flex-row items-center gap-3 rounded-lg border border-edge p-3 active:opacity-70">
         <ToggleMark checked={photosSeen} />
         <Text variant="lead" className="flex-1">
-          {statements.photosSeen}
+          {getPhotoStatement(job, waiver)}
         </Text>
       </Pressable>
     </Card>
