@@ -82,6 +82,33 @@ test('a newer format is refused and never fallen back from', async () => {
   await expect(open().read()).rejects.toThrow('newer version');
 });
 
+test('an I/O error rejects, and the next read gives the latest save', async () => {
+  const { disk, open } = await setUp('a', 'b');
+  const document = open();
+  jest.spyOn(disk, 'readText').mockRejectedValueOnce(new Error('EMFILE'));
+  await expect(document.read()).rejects.toThrow('EMFILE');
+  expect(await document.read()).toBe('b');
+});
+
+test('a save torn inside a UTF-8 character falls back', async () => {
+  const { disk, open } = await setUp('a');
+  await disk.appendBytes('notes/note.2.json', Buffer.from('{"format":1,"data":"é').subarray(0, -1));
+  expect(await open().read()).toBe('a');
+});
+
+test('setAside rejects on an I/O error and leaves the document readable', async () => {
+  const { disk, open } = await setUp('a');
+  const document = open();
+  jest.spyOn(disk, 'readText').mockRejectedValueOnce(new Error('EMFILE'));
+  await expect(document.setAside()).rejects.toThrow('EMFILE');
+  expect(await document.read()).toBe('a');
+});
+
+test('setAside gives the data of a valid document', async () => {
+  const { open } = await setUp('a');
+  expect(await open().setAside()).toBe('a');
+});
+
 test('refuses to save what it could not load', async () => {
   const { open, document } = await setUp('a');
   await expect(document.update(() => '')).rejects.toThrow();

@@ -5,6 +5,7 @@ import {
   generationPath,
   listGenerations,
   readLatest,
+  UnreadableDocument,
   type DocumentSpec,
   type Latest,
 } from './generations';
@@ -14,14 +15,18 @@ export interface DocumentOptions<Data> extends DocumentSpec<Data> {
   isFinal?: (before: Data | null, after: Data) => boolean;
   onSaved?: (data: Data) => void;
   onFallback?: () => void;
+  onSetAside?: () => void;
 }
 
 export interface StoredDocument<Data> {
   read(): Promise<Data | null>;
   /** Changes run one at a time. Giving back the same object writes nothing. */
   update(change: (current: Data | null) => Data | Promise<Data>): Promise<Data>;
-  /** Lets a document that cannot be read be written afresh. Its files are kept. */
-  setAside(): Promise<null>;
+  /**
+   * Recovers from a failed `read` by reading again. If no generation has valid content, the document
+   * reads as null from then on and its files are kept. An I/O error or `NewerFormat` still rejects.
+   */
+  setAside(): Promise<Data | null>;
   /** Runs `remove` between writes; from then on the document reads as never written. */
   erase(remove: () => Promise<void>): Promise<void>;
 }
@@ -84,8 +89,14 @@ export const openDocument = <Data>(
       }),
     setAside: () =>
       enqueue(async () => {
-        loaded ??= await listGenerations(files, options);
-        return null;
+        try {
+          return (await load()).data;
+        } catch (error) {
+          if (!(error instanceof UnreadableDocument)) throw error;
+          loaded = await listGenerations(files, options);
+          options.onSetAside?.();
+          return null;
+        }
       }),
     erase: remove =>
       enqueue(async () => {

@@ -23,6 +23,13 @@ export interface Latest<Data> {
   kept: number[];
 }
 
+/** Every generation was read, and none has valid content. Never thrown for an I/O error. */
+export class UnreadableDocument extends Refusal {
+  constructor(title: string) {
+    super(`The saved data of ${title} can’t be read. Its files have been kept.`);
+  }
+}
+
 export const generationPath = (spec: DocumentSpec<unknown>, n: number, ending = 'json') =>
   `${spec.folder}/${spec.name}.${n}.${ending}`;
 
@@ -42,7 +49,10 @@ export const listGenerations = async <Data>(
   return { data: null, awaitsCopy: false, highest: found[0]?.n ?? 0, unreadable, kept: [] };
 };
 
-/** Reads the highest generation that parses and validates. Writes nothing. */
+/**
+ * Reads the highest generation that parses and validates. Writes nothing. An I/O error rejects
+ * without a fallback, because that generation's content may be valid.
+ */
 export const readLatest = async <Data>(
   files: FileService,
   spec: DocumentSpec<Data>
@@ -51,8 +61,8 @@ export const readLatest = async <Data>(
   const { highest, unreadable: generations } = nothing;
 
   for (const [skipped, n] of generations.entries()) {
+    const text = await files.readText(generationPath(spec, n));
     try {
-      const text = await files.readText(generationPath(spec, n));
       return {
         ...decodeDocument(spec.name, spec.schema, text),
         highest,
@@ -64,8 +74,6 @@ export const readLatest = async <Data>(
       if (error instanceof NewerFormat) throw error;
     }
   }
-  if (highest > 0) {
-    throw new Refusal(`The saved data of ${spec.title} can’t be read. Its files have been kept.`);
-  }
+  if (highest > 0) throw new UnreadableDocument(spec.title);
   return nothing;
 };

@@ -2,7 +2,7 @@ export { checkFile, type FileStatus } from './check-file';
 export type { StoredDocument } from './document';
 export { explainFailure, isStorageFull, STORAGE_FULL } from './failure';
 export { decodeDocument, encodeDocument, FORMAT_VERSION, NewerFormat } from './format';
-export { readLatest, type DocumentSpec } from './generations';
+export { generationPath, readLatest, UnreadableDocument, type DocumentSpec } from './generations';
 export { listTree } from './list-tree';
 export * from './schemas/chemical.schema';
 export * from './schemas/common.schema';

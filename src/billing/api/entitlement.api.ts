@@ -1,3 +1,4 @@
+import { Refusal } from '@/helpers/errors.helper';
 import { toMoment } from '@/helpers/time.helper';
 import type { OwnedPlan } from '@/interfaces';
 import {
@@ -21,11 +22,14 @@ const documentOf = perWorkspace(workspace =>
   })
 );
 
-/** A copy that cannot be read counts as no plan, and blocks no export, until the store answers. */
+/** Invalid content counts as no plan until the store answers. An I/O error rejects. */
 export const readEntitlement = async (workspace: Workspace): Promise<Entitlement> =>
   (await documentOf(workspace)
     .read()
-    .catch(() => null)) ?? NO_PLAN;
+    .catch((error: unknown) => {
+      if (error instanceof Refusal) return null;
+      throw error;
+    })) ?? NO_PLAN;
 
 export const hasPlan = async (workspace: Workspace): Promise<boolean> =>
   isEntitled(await readEntitlement(workspace));

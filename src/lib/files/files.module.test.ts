@@ -8,7 +8,7 @@ const launchOn = os => {
   jest.doMock('react-native', () => ({ Platform: { OS: os } }));
   jest.doMock('@dr.pogodin/react-native-fs', () => fs);
   jest.doMock('react-native-blob-util', () => blobUtil);
-  return { phone, fs, files: jest.requireActual('./files.module').files };
+  return { phone, fs, blobUtil, files: jest.requireActual('./files.module').files };
 };
 
 describe.each(['ios', 'android'])('on %s', os => {
@@ -42,4 +42,11 @@ test('the first write keeps the records out of iCloud', async () => {
   const { files, phone } = launchOn('ios');
   await files.makeFolder('data.1/jobs');
   expect(phone.keptOutOfBackups).toEqual([`${phone.home}/Library/Application Support/asfound`]);
+});
+
+test('on iOS, a read that fails rejects and is not taken for an empty file', async () => {
+  const { files, blobUtil } = launchOn('ios');
+  await files.makeFolder('jobs');
+  jest.spyOn(blobUtil.fs, 'readFile').mockResolvedValue('');
+  await expect(files.readText('jobs')).rejects.toThrow('EISDIR');
 });

@@ -53,8 +53,10 @@ export const files: FileService = {
 
   readText: async path => {
     const text: unknown = await BlobUtil.fs.readFile(absolutePath(path), 'utf8');
-    // iOS gives nothing at all for a file that was cut off in the middle of a character.
-    return typeof text === 'string' ? text : fs.readFile(absolutePath(path), 'utf8');
+    if (typeof text === 'string' && text !== '') return text;
+    // On iOS, blob-util resolves to undefined for invalid UTF-8 and to '' for an I/O error. The fs
+    // library decodes the former and rejects on the latter.
+    return fs.readFile(absolutePath(path), 'utf8');
   },
 
   readBytes: async (path, position, length) => {
