@@ -14,12 +14,20 @@ export const jobKey = (jobId: string) => ['job', jobId];
 
 const openJobs = perWorkspace(() => new Map<string, StoredDocument<Job>>());
 
+/** A fallback must neither unlock a job nor name a dropped photo, whose files are then removed. */
+const isFinalChange = (before: Job | null, after: Job): boolean => {
+  const locksJob = !before?.lockedAt && after.lockedAt !== null;
+  const keptPhotoIds = new Set(after.photos.map(photo => photo.id));
+  const dropsPhoto = before?.photos.some(photo => !keptPhotoIds.has(photo.id)) ?? false;
+  return locksJob || dropsPhoto;
+};
+
 const jobDocument = (workspace: Workspace, jobId: string): StoredDocument<Job> => {
   const document: StoredDocument<Job> =
     openJobs(workspace).get(jobId) ??
     workspaceDocument(workspace, jobKey(jobId), {
       ...jobSpec(workspace.dataFolder, jobId),
-      isFinal: (before, after) => !before?.lockedAt && after.lockedAt !== null,
+      isFinal: isFinalChange,
       // The summary still tells of the damaged save. If this fails, the next opening does it.
       onFallback: () =>
         void keepingSummary(workspace, jobId, () => document.read()).catch(() => undefined),
