@@ -27,17 +27,31 @@ const FIRST_TYPES: DamageType[] = BUILT_IN_TYPES.map(({ id, label }) => ({
 }));
 
 const typesDocument = perWorkspace(workspace =>
-  workspaceDocument(workspace, DAMAGE_TYPES_KEY, damageTypesSpec(workspace.dataFolder))
+  workspaceDocument(workspace, DAMAGE_TYPES_KEY, {
+    ...damageTypesSpec(workspace.dataFolder),
+    onSetAside: () =>
+      workspace.tell({
+        title: 'Your damage types can’t be read',
+        message:
+          'The built-in types are in use, and every pin keeps its label. Add your own again under Damage types in Settings.',
+      }),
+  })
 );
 
 /** The built-in types, then the user's own. Hidden ones are among them. */
-export const readDamageTypes = async (workspace: Workspace): Promise<DamageType[]> =>
-  (await typesDocument(workspace).read()) ?? FIRST_TYPES;
+export const readDamageTypes = async (workspace: Workspace): Promise<DamageType[]> => {
+  const document = typesDocument(workspace);
+  return (await document.read().catch(() => document.setAside())) ?? FIRST_TYPES;
+};
 
-export const updateDamageTypes = (
+export const updateDamageTypes = async (
   workspace: Workspace,
   change: (types: DamageType[]) => DamageType[]
-): Promise<DamageType[]> => typesDocument(workspace).update(types => change(types ?? FIRST_TYPES));
+): Promise<DamageType[]> => {
+  // Sets an unreadable document aside, which `update` would reject.
+  await readDamageTypes(workspace);
+  return typesDocument(workspace).update(types => change(types ?? FIRST_TYPES));
+};
 
 /**
  * Adds to the use counts, by type id. It follows a pin's save and only orders the picker, so its
