@@ -18,8 +18,14 @@ const PLAIN_LETTERS: Record<string, string> = {
 // eslint-disable-next-line no-control-regex
 const INVISIBLE_CHARACTERS = /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\ufeff]/g;
 
-const tidyLines = (text: string): string =>
-  text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\r\n?/g, '\n').trim();
+/** Excludes whitespace, format characters, combining marks, Hangul fillers and the Braille blank. */
+const VISIBLE_CHARACTER = /[^\s\p{Cf}\p{M}\u115f\u1160\u3164\uffa0\u2800]/u;
+
+/** Text with no visible character becomes ''. Other text keeps its joiners and direction marks. */
+const tidyLines = (text: string): string => {
+  const lines = text.normalize('NFC').replace(INVISIBLE_CHARACTERS, '').replace(/\r\n?/g, '\n');
+  return VISIBLE_CHARACTER.test(lines) ? lines.trim() : '';
+};
 
 /** One line, without stray spaces. */
 export const tidy = (text: string): string => tidyLines(text).replace(/\s+/g, ' ');
