@@ -30,12 +30,22 @@ test('the profile and settings are tidied and outlast a relaunch', async () => {
 test.each([
   [{ name: '  ' }, 'Enter your business name'],
   [{ name: 'x'.repeat(161) }, '160 characters or fewer'],
+  [{ name: '\u200e' }, 'Enter your business name'],
+  [{ phone: 'abc' }, 'Enter a number like'],
   [{ email: 'hi@example,com' }, 'Enter an email like'],
 ])('refuses %j', async (change, message) => {
   const { workspace } = await setUpApp();
   await expect(saveProfile(workspace, { ...PROFILE, ...change })).rejects.toThrow(message);
   expect(await readProfile(workspace)).toEqual(PROFILE);
 });
+
+test.each(['', '+44 (0)20 7946 0958', '555.010.0142 ext. 7', '1-800-WASH-NOW', '٥٥٥٠١٠٠١٤٢'])(
+  'accepts the phone number "%s"',
+  async phone => {
+    const { workspace } = await launchApp();
+    expect((await saveProfile(workspace, { ...PROFILE, phone })).phone).toBe(phone);
+  }
+);
 
 test('a logo is kept as a small hashed JPEG, and old ones do not pile up', async () => {
   const { workspace, services } = await setUpApp();
@@ -56,7 +66,7 @@ test('a profile that cannot be read can be entered again, and its file is kept',
   const app = await setUpApp();
   await app.services.files.writeText(profileFile(app.workspace, 'profile.1.json'), 'damaged');
   const { workspace, services } = await relaunch(app);
-  await expect(readProfile(workspace)).rejects.toThrow('can’t be read');
+  await expect(readProfile(workspace)).rejects.toThrow('Business profile in Settings');
   await saveProfile(workspace, PROFILE);
   expect(await readProfile(workspace)).toEqual(PROFILE);
   expect(await services.files.readText(profileFile(workspace, 'profile.1.unreadable'))).toBe(

@@ -2,6 +2,7 @@ import { Refusal } from '@/helpers/errors.helper';
 import {
   perWorkspace,
   profileSchema,
+  UnreadableDocument,
   workspaceDocument,
   type DocumentSpec,
   type Profile,
@@ -28,7 +29,14 @@ export const profileDocument = perWorkspace(workspace =>
 );
 
 export const readProfile = async (workspace: Workspace): Promise<Profile> => {
-  const profile = await profileDocument(workspace).read();
+  const profile = await profileDocument(workspace)
+    .read()
+    .catch((error: unknown) => {
+      if (!(error instanceof UnreadableDocument)) throw error;
+      throw new Refusal(
+        'Your business details can’t be read. Enter them again under Business profile in Settings.'
+      );
+    });
   if (!profile) throw new Refusal('Set up your business profile first.');
   return profile;
 };

@@ -15,14 +15,17 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+/** A field that is missing or invalid takes its default. */
 export const settingsSchema = z.object({
-  lengthUnit: z.enum(LENGTH_UNITS).default('ft'),
-  tempUnit: z.enum(['F', 'C']).default('F'),
-  volumeUnit: z.enum(['L', 'gal']).default('L'),
-  dateOrder: z.enum(DATE_ORDERS).default('MDY'),
-  theme: z.enum(['system', 'light', 'dark']).default('system'),
-  pairLayout: z.enum(['side', 'stacked']).default('side'),
-  pairRatio: z.enum(['1:1', '4:5']).default('1:1'),
-  lastBackupAt: momentSchema.nullable().default(null),
+  lengthUnit: z.enum(LENGTH_UNITS).catch('ft'),
+  tempUnit: z.enum(['F', 'C']).catch('F'),
+  volumeUnit: z.enum(['L', 'gal']).catch('L'),
+  dateOrder: z.enum(DATE_ORDERS).catch('MDY'),
+  theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  pairLayout: z.enum(['side', 'stacked']).catch('side'),
+  pairRatio: z.enum(['1:1', '4:5']).catch('1:1'),
+  lastBackupAt: momentSchema.nullable().catch(null),
+  /** The jobs that were locked in the backup last made or restored. */
+  backedUpLockedJobIds: z.array(z.string()).catch([]),
 });
 export type Settings = z.infer<typeof settingsSchema>;
