@@ -10,7 +10,9 @@ import { clearAway, emptyFolder, SCRATCH, transfers, zipIn } from '../api/scratc
 import { batchesOf, roomToCheck } from '../helpers/batches.helper';
 import {
   firstDifference,
+  getLastBackupSettings,
   MANIFEST,
+  manifestSettingsSchema,
   type ListedFile,
   type Manifest,
   type SizedFile,
@@ -39,7 +41,7 @@ const pack = async (
   const manifest: Manifest = {
     createdAt,
     appVersion: services.system.appVersion,
-    settings: { ...settingsOf(workspace), lastBackupAt: createdAt },
+    settings: manifestSettingsSchema.parse({ ...settingsOf(workspace), lastBackupAt: createdAt }),
     ...(await surveyRecords(
       workspace,
       dataFolder,
@@ -118,7 +120,7 @@ export const backUp = (workspace: Workspace, watcher: Watcher = {}) =>
         await Promise.allSettled([services.backupFolder.remove(name)]);
         throw error;
       }
-      await changeSettings(workspace, { lastBackupAt: createdAt });
+      await changeSettings(workspace, getLastBackupSettings(manifest));
       return { name, manifest };
     } finally {
       await clearAway(workspace, `${dataFolder}/${MANIFEST}`, SCRATCH.backup);

@@ -6,6 +6,7 @@ import { clearAway, SCRATCH } from '../api/scratch.api';
 import {
   describeContents,
   describeFlaw,
+  getLastBackupSettings,
   JUST_RESTORED,
   MANIFEST,
   manifestSchema,
@@ -42,7 +43,7 @@ const completeRestore = async (workspace: Workspace, manifestPath: string) => {
             ...shortened(flaws.map(describeFlaw)),
           ].join('\n• ')
     );
-    await changeSettings(workspace, settings);
+    await changeSettings(workspace, { ...settings, ...getLastBackupSettings(manifest) });
   } catch {
     paragraphs.push('The backup’s units and theme could not be applied. Check them in Settings.');
   }

@@ -1,7 +1,9 @@
+import { Refusal } from '@/helpers/errors.helper';
 import type { FileService, TransferOptions } from '@/interfaces';
 import { damageTypesSpec, jobSpec, listJobIds, listMonths, subjectOf } from '@/jobs';
 import { profileSpec } from '@/profile';
 import {
+  generationPath,
   readLatest,
   type DocumentSpec,
   type HashedFile,
@@ -66,11 +68,27 @@ export const surveyRecords = async (
 
   const report = (path: string, problem: Flaw['problem'], subject: string) =>
     void flaws.push({ path: path.slice(dataFolder.length + 1), problem, subject });
-  const read = <Data>(spec: DocumentSpec<Data>, subject: string) =>
-    readLatest(files, spec).then(
-      ({ data }) => data,
-      () => report(spec.folder, 'unreadable', subject)
-    );
+  const read = async <Data>(
+    spec: DocumentSpec<Data>,
+    subject: string,
+    getName: (data: Data) => string = () => subject
+  ) => {
+    try {
+      const {
+        data,
+        unreadable: [damagedGeneration],
+      } = await readLatest(files, spec);
+      if (data && damagedGeneration !== undefined) {
+        report(generationPath(spec, damagedGeneration), 'damaged', `${getName(data)}, last save`);
+      }
+      return data;
+    } catch (error) {
+      // An I/O error is no evidence about the content, so it must not be recorded as a flaw.
+      if (!(error instanceof Refusal)) throw error;
+      report(spec.folder, 'unreadable', subject);
+      return null;
+    }
+  };
   const check = (folder: string, { path, sha256 }: HashedFile, subject: string) => {
     const found = hashes.get(`${folder}/${path}`);
     if (found !== sha256) report(`${folder}/${path}`, found ? 'altered' : 'missing', subject);
@@ -83,7 +101,7 @@ export const surveyRecords = async (
 
   await inTurns(await allJobIds(files, dataFolder), options, async id => {
     const spec = jobSpec(dataFolder, id);
-    const job = await read(spec, 'A job');
+    const job = await read(spec, 'A job', ({ customerName }) => customerName);
     if (!job) return;
     jobs.push(outlineOf(job));
     for (const file of recordedFiles(job)) {

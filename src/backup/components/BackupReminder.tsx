@@ -4,14 +4,18 @@ import { useOpenPages, useWorkspace } from '@/hooks';
 import { isReadable } from '@/jobs';
 import { useJobList } from '@/jobs/ui';
 import { useSettings } from '@/profile/ui';
-import { overdueJobs } from '../helpers/reminder.helper';
+import { countOverdueJobs } from '../helpers/reminder.helper';
 
 /** Draws nothing until a locked job has gone a week without a backup. */
 export const BackupReminder = () => {
   const { clock } = useWorkspace().services;
-  const { lastBackupAt } = useSettings();
+  const { backedUpLockedJobIds } = useSettings();
   const openPages = useOpenPages();
-  const count = overdueJobs(useJobList().jobs.filter(isReadable), lastBackupAt, clock.now());
+  const count = countOverdueJobs(
+    useJobList().jobs.filter(isReadable),
+    backedUpLockedJobIds,
+    clock.now()
+  );
   return (
     count > 0 && (
       <Row

@@ -1,18 +1,22 @@
 import { batchesOf, roomToCheck } from './batches.helper';
-import { overdueJobs } from './reminder.helper';
+import { countOverdueJobs } from './reminder.helper';
 
 const april = (day, time = '09:00:00') => `2027-04-${day}T${time}.000-04:00`;
-const jobs = [{ lockedAt: april(10) }, { lockedAt: april(15) }, { lockedAt: null }];
+const jobs = [
+  { id: 'a', lockedAt: april(10) },
+  { id: 'b', lockedAt: april(15) },
+  { id: 'c', lockedAt: null },
+];
 
 test.each([
-  [null, april(17, '08:59:59'), 0],
-  [null, april(17), 2],
-  [april(12), april(21), 0],
-  [april(12), april(22), 1],
-  [april(16), april(30), 0],
-  ['2027-04-15T12:30:00.000Z', april(30), 1],
-])('with the last backup at %s, the reminder at %s counts %i', (lastBackupAt, now, count) => {
-  expect(overdueJobs(jobs, lastBackupAt, now)).toBe(count);
+  [[], april(17, '08:59:59'), 0],
+  [[], april(17), 2],
+  [['a'], april(21), 0],
+  [['a'], april(22), 1],
+  [['a', 'b'], april(30), 0],
+  [['b'], april(30), 1],
+])('with %j backed up, the reminder at %s counts %i', (backedUpIds, now, expectedCount) => {
+  expect(countOverdueJobs(jobs, backedUpIds, now)).toBe(expectedCount);
 });
 
 test('60 GB is checked in a few batches that miss no file and need little more room', () => {

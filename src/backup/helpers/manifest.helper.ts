@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { countOf, dotted } from '@/helpers/text.helper';
 import { formatBytes } from '@/helpers/units.helper';
-import { idSchema, momentSchema, settingsSchema, sha256Schema } from '@/storage';
+import { idSchema, momentSchema, settingsSchema, sha256Schema, type Settings } from '@/storage';
 
 /** At the top of the ZIP, beside the contents of the data folder. */
 export const MANIFEST = 'asfound-backup.json';
@@ -15,7 +15,8 @@ export type SizedFile = Pick<ListedFile, 'path' | 'size'>;
 
 const flawSchema = z.object({
   path: z.string(),
-  problem: z.enum(['altered', 'missing', 'unreadable']),
+  /** 'damaged': a document's newest generation is invalid. 'unreadable': all of them are. */
+  problem: z.enum(['altered', 'missing', 'damaged', 'unreadable']),
   /** For the user: "Alder residence, Front, before photo 2". */
   subject: z.string(),
 });
@@ -30,6 +31,9 @@ const outlineSchema = z.object({
 });
 export type JobOutline = z.infer<typeof outlineSchema>;
 
+/** Omits `backedUpLockedJobIds`, which a restore derives from the manifest's `jobs`. */
+export const manifestSettingsSchema = settingsSchema.omit({ backedUpLockedJobIds: true });
+
 // `files` has each file's hash as it was when backed up, while a job has its photos' hashes as they
 // were when taken. A file that fails the first was damaged in the ZIP. One that fails only the
 // second was already altered on the phone, and is among `flaws`.
@@ -37,12 +41,18 @@ export const manifestSchema = z.object({
   createdAt: momentSchema,
   appVersion: z.string(),
   businessName: z.string().nullable(),
-  settings: settingsSchema,
+  settings: manifestSettingsSchema,
   jobs: z.array(outlineSchema),
   flaws: z.array(flawSchema),
   files: z.array(listedFileSchema),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
+
+/** The settings that record `manifest` as this phone's last backup. */
+export const getLastBackupSettings = (manifest: Manifest): Partial<Settings> => ({
+  lastBackupAt: manifest.createdAt,
+  backedUpLockedJobIds: manifest.jobs.filter(job => job.locked).map(job => job.id),
+});
 
 export const bytesOf = (files: SizedFile[]): number =>
   files.reduce((sum, file) => sum + file.size, 0);

@@ -3,17 +3,17 @@ import { millisOf } from '@/helpers/time.helper';
 import type { Moment } from '@/interfaces';
 import type { Job } from '@/storage';
 
-type Jobs = Pick<Job, 'lockedAt'>[];
+type Jobs = Pick<Job, 'id' | 'lockedAt'>[];
 
-/** When each job that was locked after the last backup was locked. */
-export const lockedSince = (jobs: Jobs, lastBackupAt: Moment | null): Moment[] =>
-  jobs
-    .flatMap(job => job.lockedAt ?? [])
-    .filter(lockedAt => !lastBackupAt || millisOf(lockedAt) > millisOf(lastBackupAt));
+/** The `lockedAt` of each locked job whose id is not in `backedUpIds`. */
+export const listUnbackedLockTimes = (jobs: Jobs, backedUpIds: string[]): Moment[] => {
+  const backedUp = new Set(backedUpIds);
+  return jobs.filter(job => !backedUp.has(job.id)).flatMap(job => job.lockedAt ?? []);
+};
 
-/** How many locked jobs are in no backup, once the first of them has waited a week. Else 0. */
-export const overdueJobs = (jobs: Jobs, lastBackupAt: Moment | null, now: Moment): number => {
-  const waiting = lockedSince(jobs, lastBackupAt);
+/** How many locked jobs the last backup lacks, once the first of them has waited a week. Else 0. */
+export const countOverdueJobs = (jobs: Jobs, backedUpIds: string[], now: Moment): number => {
+  const lockTimes = listUnbackedLockTimes(jobs, backedUpIds);
   const weekAgo = millisOf(now) - millisecondsInWeek;
-  return waiting.some(lockedAt => millisOf(lockedAt) <= weekAgo) ? waiting.length : 0;
+  return lockTimes.some(lockedAt => millisOf(lockedAt) <= weekAgo) ? lockTimes.length : 0;
 };

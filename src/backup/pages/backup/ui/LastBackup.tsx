@@ -5,13 +5,16 @@ import { formatDateTime } from '@/helpers/time.helper';
 import { isReadable } from '@/jobs';
 import { useJobList } from '@/jobs/ui';
 import { useSettings } from '@/profile/ui';
-import { lockedSince } from '../../../helpers/reminder.helper';
+import { listUnbackedLockTimes } from '../../../helpers/reminder.helper';
 
 export const LastBackup = () => {
-  const { lastBackupAt, dateOrder } = useSettings();
-  const waiting = lockedSince(useJobList().jobs.filter(isReadable), lastBackupAt).length;
-  const isCovered = lastBackupAt !== null && waiting === 0;
-  const since = waiting > 0 ? countOf(waiting, 'job has', 'jobs have') : 'No job has';
+  const { lastBackupAt, backedUpLockedJobIds, dateOrder } = useSettings();
+  const jobs = useJobList().jobs.filter(isReadable);
+  const missingCount = listUnbackedLockTimes(jobs, backedUpLockedJobIds).length;
+  const isCovered = lastBackupAt !== null && missingCount === 0;
+  const coverage = isCovered
+    ? 'Every locked job is in this backup.'
+    : `${countOf(missingCount, 'locked job is', 'locked jobs are')} not in this backup.`;
 
   return (
     <Card className="items-center gap-3">
@@ -28,9 +31,7 @@ export const LastBackup = () => {
           {lastBackupAt ? formatDateTime(lastBackupAt, dateOrder) : 'Never'}
         </Text>
         <Text tone="muted" className="text-center">
-          {lastBackupAt
-            ? `${since} been locked since.`
-            : 'This phone holds the only copy of your records.'}
+          {lastBackupAt ? coverage : 'This phone holds the only copy of your records.'}
         </Text>
       </View>
     </Card>
