@@ -25,16 +25,47 @@ const pin = photo =>
 const filesOf = photos =>
   photos.flatMap(one => [one.originalPath, `${one.originalPath}.sha256`, one.stamp.path]).sort();
 
-test('a retake keeps the place, and drops the old photo with its pins and after shot', async () => {
+test('a retake keeps the place, and drops the old photo with its pins', async () => {
   const [overview, closeUp] = [await addPhoto(app, job), await addPhoto(app, job)];
   await pin(overview);
   const kept = await pin(closeUp);
-  await addAfterPhoto(app, job, overview);
 
   const retake = await addPhoto(app, job, { retakeOf: overview.id });
   expect(await latest()).toMatchObject({ photos: [retake, closeUp], pins: [kept] });
   expect(photoFiles(app, job)).toEqual(filesOf([retake, closeUp]));
   expect(await app.services.files.list(`cache/jobs/${job.id}`)).toHaveLength(2);
+});
+
+describe('a stop with an after shot', () => {
+  let overview, closeUp, afterShot;
+  beforeEach(async () => {
+    [overview, closeUp] = [await addPhoto(app, job), await addPhoto(app, job)];
+    afterShot = await addAfterPhoto(app, job, overview);
+  });
+
+  test.each([
+    ['a close-up', () => ({})],
+    ['a retake of the paired photo', () => ({ retakeOf: overview.id })],
+    ['a retake of an unpaired photo', () => ({ retakeOf: closeUp.id })],
+  ])('rejects %s and keeps its photos', async (_, getOptions) => {
+    await expect(addPhoto(app, job, getOptions())).rejects.toThrow('Front has an after shot');
+    expect((await latest()).photos).toEqual([overview, closeUp, afterShot]);
+    expect(photoFiles(app, job)).toEqual(filesOf([overview, closeUp, afterShot]));
+  });
+
+  test('does not block other stops', async () => {
+    expect(await addPhoto(app, job, { stop: 'right' })).toMatchObject({ phase: 'before' });
+  });
+
+  test('accepts a before photo once the after shot is deleted', async () => {
+    await deletePhoto(app.workspace, of(afterShot));
+    expect(await addPhoto(app, job)).toMatchObject({ phase: 'before' });
+  });
+
+  test('loses the after shot when its before photo is deleted', async () => {
+    expect((await deletePhoto(app.workspace, of(overview))).photos).toEqual([closeUp]);
+    expect(photoFiles(app, job)).toEqual(filesOf([closeUp]));
+  });
 });
 
 test('a retake that fails keeps the old photo and its pins', async () => {

@@ -1,6 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/helpers/errors.helper';
 import type { Job, Photo } from '@/storage';
+import { subjectOf } from './band.helper';
 import { refuseIfLocked } from './job-rules.helper';
 import { afterPhotoOf, beforePhotos, noticePhotoOf } from './job.helper';
 
@@ -29,6 +30,9 @@ export const beforePhotoIn = (job: Job, photoId: string): Photo => {
 export const fileWordOf = (job: Job, photo: Pick<Photo, 'stopId'>): string =>
   job.stops.find(({ id }) => id === photo.stopId)?.kind ?? 'door';
 
+export const hasAfterShot = (job: Job, stopId: string): boolean =>
+  job.photos.some(photo => photo.phase === 'after' && photo.stopId === stopId);
+
 /** Where a shot belongs, and the photo that it replaces. Refuses one that the job cannot take. */
 export const placeOf = (
   job: Job,
@@ -46,6 +50,11 @@ export const placeOf = (
   const { stopId, retakeOf } = shot;
   if (!job.stops.some(({ id }) => id === stopId)) {
     throw new Refusal('This stop is no longer part of the job.');
+  }
+  if (hasAfterShot(job, stopId)) {
+    throw new Refusal(
+      `${subjectOf(job, shot)} has an after shot, so a new photo can’t count as “Before”. If it isn’t washed yet, delete its after shots first.`
+    );
   }
   const replaces = retakeOf ? beforePhotoIn(job, retakeOf) : undefined;
   if (replaces && replaces.stopId !== stopId) throw new Refusal('That photo is of another stop.');

@@ -10,6 +10,7 @@ import { PhotoViewer } from '../../components/viewer/PhotoViewer';
 import { withJob, type JobPageProps } from '../../components/withJob';
 import { subjectOf } from '../../helpers/band.helper';
 import { firstMissingStop, photosOfStop } from '../../helpers/job.helper';
+import { hasAfterShot } from '../../helpers/shot.helper';
 import { DetailsSheet } from './ui/DetailsSheet';
 import { LockBanner } from './ui/LockBanner';
 import { PhotoMenu } from './ui/PhotoMenu';
@@ -49,6 +50,7 @@ const EditablePhoto = ({ stopId, ...props }: Props & { stopId: string }) => {
   const { job, photo, onDetails } = props;
   const { width, fontScale } = useWindowDimensions();
   const stack = useStack();
+  const isWashed = hasAfterShot(job, stopId);
   // The camera opens over this page, so that closing it comes back here.
   const shoot = (retakeOf?: string) =>
     stack.navigate('Camera', { jobId: job.id, stopId, retakeOf });
@@ -66,7 +68,7 @@ const EditablePhoto = ({ stopId, ...props }: Props & { stopId: string }) => {
           job={job}
           photo={photo}
           stopId={stopId}
-          onRetake={() => shoot(photo.id)}
+          onRetake={isWashed ? undefined : () => shoot(photo.id)}
           onDetails={onDetails}
         />
       }
@@ -74,7 +76,7 @@ const EditablePhoto = ({ stopId, ...props }: Props & { stopId: string }) => {
       <PinEditor
         job={job}
         photo={photo}
-        above={<PhotoStrip {...props} onCloseUp={() => shoot()} />}
+        above={<PhotoStrip {...props} onCloseUp={isWashed ? undefined : () => shoot()} />}
       />
     </Screen>
   );

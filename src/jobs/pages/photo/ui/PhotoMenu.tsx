@@ -5,16 +5,29 @@ import type { Job, Photo } from '@/storage';
 import { deletePhoto } from '../../../actions/delete-photo.action';
 import { makeOverview } from '../../../actions/make-overview.action';
 import { subjectOf } from '../../../helpers/band.helper';
-import { photosOfStop } from '../../../helpers/job.helper';
+import { afterPhotoOf, photosOfStop } from '../../../helpers/job.helper';
 import { pinsOfPhoto } from '../../../helpers/pin.helper';
 
 interface Props {
   job: Job;
   photo: Photo;
   stopId: string;
-  onRetake: () => void;
+  /** Omitted when the stop accepts no new before photo. */
+  onRetake?: () => void;
   onDetails: () => void;
 }
+
+/** Lists what is deleted with the photo: `This photo, its 2 pins and its after shot`. */
+const describeDeletion = (job: Job, photoId: string): string => {
+  const pinCount = pinsOfPhoto(job, photoId).length;
+  const dependents = [
+    pinCount > 0 && `its ${countOf(pinCount, 'pin')}`,
+    afterPhotoOf(job, photoId) && 'its after shot',
+  ].filter(Boolean);
+  return dependents.length > 1
+    ? `This photo, ${dependents.join(' and ')}`
+    : ['This photo', ...dependents].join(' and ');
+};
 
 export const PhotoMenu = ({ job, photo, stopId, onRetake, onDetails }: Props) => {
   const target = { jobId: job.id, photoId: photo.id };
@@ -22,7 +35,7 @@ export const PhotoMenu = ({ job, photo, stopId, onRetake, onDetails }: Props) =>
   const photos = photosOfStop(job, stopId);
   const isOverview = photos[0] === photo;
   const pins = pinsOfPhoto(job, photo.id).length;
-  const lost = pins > 0 ? `This photo and its ${countOf(pins, 'pin')}` : 'This photo';
+  const lost = describeDeletion(job, photo.id);
 
   const remove = useAction(deletePhoto);
   const promote = useAction(makeOverview, {
@@ -38,7 +51,7 @@ export const PhotoMenu = ({ job, photo, stopId, onRetake, onDetails }: Props) =>
         yes: 'Retake photo',
         danger: true,
       }));
-    if (agreed) onRetake();
+    if (agreed) onRetake?.();
   };
 
   const askAndDelete = async () => {
@@ -71,7 +84,7 @@ export const PhotoMenu = ({ job, photo, stopId, onRetake, onDetails }: Props) =>
           icon: 'star-outline',
           onPress: () => promote.mutate(target),
         },
-        {
+        !!onRetake && {
           title: 'Retake',
           subtitle: 'A new shot takes its place',
           icon: 'camera-retake-outline',
