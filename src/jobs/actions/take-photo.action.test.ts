@@ -180,3 +180,8 @@ test('every photo verifies after the storage root is renamed', async () => {
   expect(photos).toHaveLength(2);
   photos.forEach(expectWhole);
 });
+
+test('the band flags a mocked fix', async () => {
+  const photo = await addPhoto(app, job, { fix: { mocked: true } });
+  expect(bandText(job, photo)).toContain('±13 ft · simulated location · 90°');
+});

@@ -10,13 +10,20 @@ export const subjectOf = (job: Job, photo: Pick<Photo, 'stopId'>): string => {
   return stop ? STOP_NAMES[stop.kind] : 'Door';
 };
 
+/** `formatFix`, plus a flag if the system reported `fix` as mocked. */
+export const describeFix = (
+  fix: Photo['fix'],
+  unit: Photo['band']['lengthUnit'],
+  separator?: string
+): string => dotted(formatFix(fix, unit, separator), fix?.mocked && 'simulated location');
+
 /** What the band says, on the screen and burned into the handover copy. */
 export const bandText = (job: Job, photo: Photo): string =>
   dotted(
     subjectOf(job, photo),
     capitalize(photo.phase),
     formatDateTime(photo.takenAt, photo.band.dateOrder),
-    photo.awaitingFix ? 'Waiting for GPS' : formatFix(photo.fix, photo.band.lengthUnit, ','),
+    photo.awaitingFix ? 'Waiting for GPS' : describeFix(photo.fix, photo.band.lengthUnit, ','),
     formatBearing(photo.bearingDeg),
     photo.band.businessName
   );

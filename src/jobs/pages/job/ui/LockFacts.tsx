@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 import { Card, Icon, Sheet, Text } from '@/components';
 import { shortSeal } from '@/helpers/hash.helper';
 import { formatDateTime, formatMoment } from '@/helpers/time.helper';
-import { formatFix } from '@/helpers/units.helper';
 import type { Moment } from '@/interfaces';
 import { useSettings } from '@/profile/ui';
 import type { Job } from '@/storage';
+import { describeFix } from '../../../helpers/band.helper';
 import { Fact } from './Fact';
 
 /** When, where and how the job was locked. A tap shows the whole seal. */
@@ -15,7 +15,7 @@ export const LockFacts = ({ job, lockedAt }: { job: Job; lockedAt: Moment }) => 
   const [open, setOpen] = useState(false);
   const { absence, waiver, seal } = job;
   const at = absence?.at ?? waiver?.signedAt ?? lockedAt;
-  const place = formatFix((absence ?? waiver)?.fix ?? null, lengthUnit);
+  const place = describeFix((absence ?? waiver)?.fix ?? null, lengthUnit);
 
   return (
     <>

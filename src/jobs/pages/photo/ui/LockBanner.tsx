@@ -1,8 +1,8 @@
 import { Banner } from '@/components';
 import { formatDateTime } from '@/helpers/time.helper';
-import { formatFix } from '@/helpers/units.helper';
 import { useSettings } from '@/profile/ui';
 import type { Job } from '@/storage';
+import { describeFix } from '../../../helpers/band.helper';
 
 /** Why nothing can be edited: when and where the job was locked. */
 export const LockBanner = ({ job: { lockedAt, absence, waiver } }: { job: Job }) => {
@@ -14,7 +14,7 @@ export const LockBanner = ({ job: { lockedAt, absence, waiver } }: { job: Job })
       tone={absence ? 'warning' : 'success'}
       icon="lock"
       title={`${absence ? 'Customer absent' : 'Signed'} ${time}`}
-      message={formatFix((absence ?? waiver)?.fix ?? null, lengthUnit)}
+      message={describeFix((absence ?? waiver)?.fix ?? null, lengthUnit)}
     />
   );
 };
