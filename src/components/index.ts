@@ -3,6 +3,7 @@ export { Button, IconButton } from './common/Button';
 export { Card } from './common/Card';
 export { Chip, type ChipProps } from './common/Chip';
 export { ChooseMany, ChooseOne } from './common/Choices';
+export { blockSecondTap, DoubleTapShield } from './common/DoubleTapShield';
 export { Field, FieldError, FormField, SearchField } from './common/Field';
 export { Icon, IconTile, type IconName } from './common/Icon';
 export { InkPad } from './common/InkPad';

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
-import { DialogHost, OverlayHost, usePalette } from '@/components';
+import { blockSecondTap, DialogHost, DoubleTapShield, OverlayHost, usePalette } from '@/components';
 import { useLayout } from '@/hooks';
 import type { Destination, Routes } from '@/interfaces';
 import { FULL_SCREEN_PAGES, PAGES, type PageName } from './pages';
@@ -51,18 +51,23 @@ export const RootStack = ({ first }: Props) => {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ enabled: false }}
-      onStateChange={state => setOpen((state?.routes ?? []) as Destination[])}>
-      <OverlayHost>
-        <View className="flex-1 flex-row">
-          {isTablet && !isFullScreen && isTab(tab) && (
-            <SidePanes tab={tab} openItem={open[1] ?? null} />
-          )}
-          <View className="flex-1">
-            <Pages first={first} />
+      onStateChange={state => {
+        blockSecondTap();
+        setOpen((state?.routes ?? []) as Destination[]);
+      }}>
+      <DoubleTapShield>
+        <OverlayHost>
+          <View className="flex-1 flex-row">
+            {isTablet && !isFullScreen && isTab(tab) && (
+              <SidePanes tab={tab} openItem={open[1] ?? null} />
+            )}
+            <View className="flex-1">
+              <Pages first={first} />
+            </View>
           </View>
-        </View>
-        <DialogHost />
-      </OverlayHost>
+          <DialogHost />
+        </OverlayHost>
+      </DoubleTapShield>
     </NavigationContainer>
   );
 };

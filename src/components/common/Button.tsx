@@ -1,5 +1,6 @@
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import { usePalette, type Tone } from '../theme/Theme';
+import { blockSecondTap } from './DoubleTapShield';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -40,6 +41,7 @@ export const Button = ({
   icon,
   busy = false,
   disabled,
+  onPress,
   className = '',
   ...props
 }: ButtonProps) => {
@@ -50,6 +52,10 @@ export const Button = ({
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
+      onPress={event => {
+        blockSecondTap();
+        onPress?.(event);
+      }}
       className={`flex-row items-center justify-center py-1 active:opacity-70 ${box} ${SIZES[size]} ${dimmed(disabled)} ${className}`}
       {...props}>
       {busy ? (

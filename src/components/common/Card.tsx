@@ -1,4 +1,5 @@
 import { Pressable, View, type PressableProps, type ViewProps } from 'react-native';
+import { blockSecondTap } from './DoubleTapShield';
 
 const PADDINGS = { none: '', sm: 'p-2.5', md: 'p-4' };
 
@@ -29,7 +30,10 @@ export const Card = ({
   return onPress ? (
     <Pressable
       role="button"
-      onPress={onPress}
+      onPress={event => {
+        blockSecondTap();
+        onPress(event);
+      }}
       disabled={disabled}
       className={`active:opacity-70 ${box}`}
       {...props}>

@@ -17,6 +17,7 @@ interface PillsProps<Value> extends Props<Value> {
   onPress: (value: Value) => void;
 }
 
+/** A pill has the same width in both states, so that a tap never moves its neighbors. */
 const Pills = <Value extends string>(props: PillsProps<Value>) => (
   <View className="gap-1">
     <View
@@ -31,8 +32,8 @@ const Pills = <Value extends string>(props: PillsProps<Value>) => (
             role={props.role}
             aria-checked={checked}
             onPress={() => props.onPress(value)}
-            className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-3xl border px-3.5 py-1 active:opacity-70 ${checked ? 'border-primary bg-primary' : 'border-edge bg-card'}`}>
-            {checked && <Icon name="check" size={18} tone="on-primary" />}
+            className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1 rounded-3xl border py-1 active:opacity-70 ${checked ? 'border-primary bg-primary pl-2 pr-2.5' : 'border-edge bg-card px-[19px]'}`}>
+            {checked && <Icon name="check" size={16} tone="on-primary" />}
             <Text variant="label" tone={checked ? 'on-primary' : 'ink'} className="shrink">
               {props.nameOf?.(value) ?? value}
             </Text>

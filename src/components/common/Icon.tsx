@@ -21,7 +21,7 @@ export const Icon = ({ name, size = 22, tone = 'ink' }: Props) => (
 export const IconTile = ({ name, size = 44, tone = 'accent-ink' }: Props) => (
   <View
     className="items-center justify-center rounded-lg"
-    style={[useTint(tone === 'accent-ink' ? 'accent' : tone), { width: size, height: size }]}>
+    style={[useTint(tone), { width: size, height: size }]}>
     <Icon name={name} tone={tone} size={Math.max(24, size * 0.45)} />
   </View>
 );

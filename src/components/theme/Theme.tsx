@@ -23,8 +23,13 @@ const PaletteContext = createContext(THEMES.light.colors);
 /** The theme's colors, for what takes no class: text tones, icons, drawings and charts. */
 export const usePalette = () => useContext(PaletteContext);
 
+/** These text colors are too dark to make a clean tint. */
+const TINT_SOURCES: Partial<Record<Tone, Tone>> = { 'accent-ink': 'accent', warning: 'amber' };
+
 /** The 13% tint that a chip, tile or banner has behind its own color. */
-export const useTint = (tone: Tone) => ({ backgroundColor: `${usePalette()[tone]}21` });
+export const useTint = (tone: Tone) => ({
+  backgroundColor: `${usePalette()[TINT_SOURCES[tone] ?? tone]}21`,
+});
 
 export const Theme = ({ choice, children }: PropsWithChildren<{ choice: Settings['theme'] }>) => {
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';

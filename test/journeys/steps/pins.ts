@@ -21,6 +21,7 @@ export const pinMarker = (page: Page, number: number) =>
 export const pointOf = async (page: Page, { stop, x, y }: Spot) => {
   const photo = await photoOf(page, stop).elementHandle();
   await photo.waitForElementState('stable');
+  await page.getByTestId('double-tap-shield').waitFor({ state: 'detached' });
   const box = await photo.boundingBox();
   return { x: box.x + x * box.width, y: box.y + y * box.height };
 };

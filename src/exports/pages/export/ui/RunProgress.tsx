@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Button, Progress } from '@/components';
-import { useDoubleTapWindow } from '@/hooks';
 import type { ExportProgress } from '../../../interfaces/export-run.interface';
 
 interface Props {
@@ -9,8 +8,6 @@ interface Props {
 }
 
 export const RunProgress = ({ progress, onCancel }: Props) => {
-  // Cancel replaces "Generate and share" in place, so it ignores the second tap of a double tap.
-  const isCancelDisabled = useDoubleTapWindow();
   const [isCanceling, setCanceling] = useState(false);
 
   return (
@@ -19,7 +16,6 @@ export const RunProgress = ({ progress, onCancel }: Props) => {
       <Button
         title="Cancel"
         variant="outline"
-        disabled={isCancelDisabled}
         busy={isCanceling}
         onPress={() => {
           setCanceling(true);
