@@ -62,16 +62,18 @@ export const exportZip = async (fixture: Fixture) => {
   return { entries, manifest, warnings, readText, getManifestEntry };
 };
 
-/** Extracts `entries` and runs the checksum command that README.txt gives for this OS. */
-export const runChecksumCommand = (entries: Record<string, Uint8Array>) => {
+type ZipEntries = Record<string, Uint8Array>;
+
+/** Extracts `entries` and runs `script` there. On macOS it uses `shasum`, as README.txt says to. */
+export const runShellScript = (entries: ZipEntries, script: string) => {
   const directory = tempFolder();
   for (const [path, content] of Object.entries(entries)) {
     if (path.endsWith('/')) continue;
     mkdirSync(dirname(join(directory, path)), { recursive: true });
     writeFileSync(join(directory, path), content);
   }
-  const command = process.platform === 'darwin' ? 'shasum -a 256' : 'sha256sum';
-  const { status, stdout } = spawnSync(`${command} -c SHA256SUMS`, {
+  const hashCommand = process.platform === 'darwin' ? 'shasum -a 256' : 'sha256sum';
+  const { status, stdout } = spawnSync(script.replaceAll('sha256sum', hashCommand), {
     cwd: directory,
     shell: true,
     encoding: 'utf8',
@@ -79,6 +81,9 @@ export const runChecksumCommand = (entries: Record<string, Uint8Array>) => {
   });
   return { exitCode: status, stdout };
 };
+
+export const runChecksumCommand = (entries: ZipEntries) =>
+  runShellScript(entries, 'sha256sum -c SHA256SUMS');
 
 /** Flips one bit of a job's file, and keeps its size. `path` is relative to the job's directory. */
 export const corruptFile = ({ app, job }: Fixture, path: string) => {

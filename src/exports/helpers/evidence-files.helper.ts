@@ -106,7 +106,13 @@ const listInkFiles = (source: ExportSource): EvidenceFile[] =>
     return image ? [describeJobFile(source, image, image.status, metadata), strokes] : [strokes];
   });
 
-/** Every hashed file of the ZIP. An unsealed job has only photos: no ink and no record.json. */
+const listLogoFiles = (source: ExportSource): EvidenceFile[] => {
+  const { logo } = source.record.business;
+  if (!logo || !source.logo) return [];
+  return [describeJobFile(source, logo, source.logo.status, { description: 'Business logo' })];
+};
+
+/** Every hashed file of the ZIP. An unsealed job has only photos: no ink, logo or record.json. */
 export const listEvidenceFiles = (source: ExportSource): EvidenceFile[] => {
   const { job, record, seal } = source;
   if (!job.seal) return listPhotoFiles(source);
@@ -119,5 +125,5 @@ export const listEvidenceFiles = (source: ExportSource): EvidenceFile[] => {
     takenAt: record.lockedAt,
     fix: (record.waiver ?? record.absence)?.fix,
   };
-  return [...listPhotoFiles(source), ...listInkFiles(source), recordFile];
+  return [...listPhotoFiles(source), ...listInkFiles(source), ...listLogoFiles(source), recordFile];
 };

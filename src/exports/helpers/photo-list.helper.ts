@@ -4,11 +4,19 @@ import type { ListedPhoto } from '../interfaces/export-source.interface';
 
 /** The record's photos and then the job's after shots, each under the name that exports call it. */
 export const listPhotos = (record: ConditionRecord, job: Job): ListedPhoto[] => {
-  const stamps = new Map(job.photos.map(({ id, stamp }) => [id, stamp]));
+  const storedPhotos = new Map(job.photos.map(photo => [photo.id, photo]));
   const listed = (
     photo: RecordedPhoto,
     names: Pick<ListedPhoto, 'phase' | 'subject' | 'title'>
-  ): ListedPhoto => ({ ...photo, ...names, stamp: stamps.get(photo.id) ?? null });
+  ): ListedPhoto => {
+    const stored = storedPhotos.get(photo.id);
+    return {
+      ...photo,
+      ...names,
+      stamp: stored?.stamp ?? null,
+      bandDateOrder: stored?.band.dateOrder,
+    };
+  };
 
   const befores = record.stops.flatMap(({ name, photos }) =>
     photos.map((photo, place) =>

@@ -1,6 +1,7 @@
 import type { FileStatus } from '@/storage';
 import type { CheckedInk } from '@/waivers';
 import type { CheckedEvidence } from '../interfaces/export-source.interface';
+import { listClockProblems } from './clock.helper';
 
 const FAULTS = { altered: 'has been altered', missing: 'is missing' };
 
@@ -29,6 +30,7 @@ export const problemsOf = (evidence: Omit<CheckedEvidence, 'problems'>): string[
     record.business.signatureSha256
       ? problemOf('The contractor’s signature', statusOfText(ink.contractor))
       : [],
+    listClockProblems(record),
     ...photos.map(({ title, stamp, copyStatus }) =>
       stamp ? problemOf(`${title}: the stamped copy`, copyStatus) : []
     ),
@@ -36,6 +38,16 @@ export const problemsOf = (evidence: Omit<CheckedEvidence, 'problems'>): string[
     problemOf('The logo', logo?.status),
   ].flat();
 };
+
+/** The title of each photo, signing or absence whose fix the device reported as mocked. */
+export const listMockedFixTitles = ({ photos, record }: CheckedEvidence): string[] =>
+  [
+    ...photos.values(),
+    { title: 'The signing', fix: record.waiver?.fix },
+    { title: 'The absence', fix: record.absence?.fix },
+  ]
+    .filter(({ fix }) => fix?.mocked)
+    .map(({ title }) => title);
 
 const MAX_SUMMARY_LINES = 5;
 

@@ -1,5 +1,6 @@
 import { formatMoment } from '@/helpers/time.helper';
 import type { ExportSource } from '../interfaces/export-source.interface';
+import { listMockedFixTitles } from './problems.helper';
 import { describeWaiverStatus } from './waiver-status.helper';
 
 const formatSummary = ({ record, exportedAt }: ExportSource) => `PRE-WASH CONDITION RECORD
@@ -20,6 +21,17 @@ const formatProblems = ({ problems }: ExportSource) =>
         ...problems.map(problem => `- ${problem}`),
       ].join('\n');
 
+/** Empty if no fix is mocked. */
+const formatMockedFixes = (source: ExportSource): string[] => {
+  const titles = listMockedFixTitles(source);
+  if (titles.length === 0) return [];
+  return [
+    'SIMULATED LOCATIONS',
+    'The device reported these positions as supplied by an app, not the GPS receiver:',
+    titles.map(title => `- ${title}`).join('\n'),
+  ];
+};
+
 const CHECKSUM_SECTION = `CHECK THE FILES
 
 You do not need the app. Unpack this ZIP, open a terminal in its folder, and run:
@@ -35,17 +47,54 @@ You do not need the app. Unpack this ZIP, open a terminal in its folder, and run
 Every line should end in OK. FAILED means that the file is missing, or is not the
 one that was recorded.`;
 
-const formatSealSection = (seal: string) => `CHECK THE SEAL
+/** Omits the seal's value: a reader must compute it, since a forger can leave this file unchanged. */
+const SEAL_SECTION = `CHECK THE SEAL
 
-The seal is the SHA-256 of record.json:
+Someone who edits a file can edit SHA256SUMS too, so go on to hash record.json:
 
-  ${seal}
+  Linux:    sha256sum record.json
+  macOS:    shasum -a 256 record.json
+  Windows:  (Get-FileHash record.json).Hash.ToLower()
 
-Compare it with the seal at the foot of each page of the PDF that the customer was
-given. If the two agree, record.json is the record behind that PDF. It holds the
-hash of each pre-wash original, door notice, signature and set of initials: those
-in SHA256SUMS must be the same. After shots, stamped copies and PNG pictures are
-outside the seal.`;
+The result must equal the seal at the foot of each page of the PDF that the customer
+was given on the day. If it differs, this is not the record behind that PDF.`;
+
+const SEALED_FILES_SECTION = `CHECK THE PHOTOS AND INK AGAINST THE SEAL
+
+record.json holds the hash of each pre-wash original, door notice, signature and set
+of initials. Paste this to compare the files with those hashes:
+
+  Linux (on macOS, write shasum -a 256 for sha256sum):
+    record=$(tr -d ' \\n' < record.json)
+    hashes=$(sha256sum *.* */*)
+    echo "$hashes" | while read -r hash file; do
+      case $file in
+        *-after-*) continue ;;
+        originals/*) entry=$file'","sha256":"'$hash ;;
+        */*.json) entry='Sha256":"'$hash ;;
+        *) continue ;;
+      esac
+      case $record in *"$entry"*) echo "$file: OK" ;; *) echo "$file: FAILED" ;; esac
+    done
+    printf %s "$record" | grep -oE '256":"[0-9a-f]{64}' | cut -c7- | while read -r hash; do
+      case $hashes in *"$hash"*) ;; *) echo "No file has the hash $hash: FAILED" ;; esac
+    done
+
+  Windows, in PowerShell:
+    $record = (Get-Content record.json -Raw) -replace '\\s'
+    $hashes = (Get-ChildItem -Recurse -File | Get-FileHash).Hash
+    Get-Item originals/*, */*.json | Where-Object Name -notlike '*-after-*' | ForEach-Object {
+      $entry = '256":"' + (Get-FileHash -LiteralPath $_.FullName).Hash.ToLower()
+      if ($_.Extension -ne '.json') { $entry = '/' + $_.Name + '","sha' + $entry }
+      if ($record.Contains($entry)) { $_.Name + ': OK' } else { $_.Name + ': FAILED' }
+    }
+    [regex]::Matches($record, '(?<=256":")[0-9a-f]{64}').Value | ForEach-Object {
+      if ($_ -notin $hashes) { 'No file has the hash ' + $_ + ': FAILED' }
+    }
+
+Every line should end in OK. FAILED means that a file was changed, added or removed
+after the job was locked. After shots, stamped copies, PNG pictures, manifest.json and
+pins.csv are outside the seal: where they differ, rely on the originals and record.json.`;
 
 const CONTENTS_SECTION = `WHAT IS HERE
 
@@ -58,7 +107,8 @@ const CONTENTS_SECTION = `WHAT IS HERE
 const SEALED_CONTENTS = `
   record.json    The job as it stood when it was locked
   signatures/    Any signatures, as a picture (.png) and as pen strokes (.json)
-  initials/      The same for the initials on each clause`;
+  initials/      The same for the initials on each clause
+  logo-*.jpg     The business's logo, if it had one`;
 
 const LIMITATIONS_SECTION = `WHAT THIS SHOWS
 
@@ -72,9 +122,10 @@ export const formatReadme = (source: ExportSource): string =>
   [
     formatSummary(source),
     formatProblems(source),
+    ...formatMockedFixes(source),
     CHECKSUM_SECTION,
     ...(source.seal
-      ? [formatSealSection(source.seal.sha256), CONTENTS_SECTION + SEALED_CONTENTS]
+      ? [SEAL_SECTION, SEALED_FILES_SECTION, CONTENTS_SECTION + SEALED_CONTENTS]
       : [CONTENTS_SECTION]),
     `${LIMITATIONS_SECTION}\n`,
   ].join('\n\n');

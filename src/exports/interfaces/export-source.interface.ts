@@ -1,3 +1,4 @@
+import type { DateOrder } from '@/constants/trade';
 import type { Moment, Size } from '@/interfaces';
 import type {
   FileStatus,
@@ -19,6 +20,8 @@ export interface ListedPhoto extends RecordedPhoto {
   title: string;
   /** The handover copy on record, with its path in the job's folder. Null if none could be made. */
   stamp: Photo['stamp'];
+  /** The date order on its band, fixed at capture. Undefined if the job has lost the photo. */
+  bandDateOrder: DateOrder | undefined;
 }
 
 export interface CheckedPhoto extends ListedPhoto {

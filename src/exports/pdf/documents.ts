@@ -1,5 +1,5 @@
 // The sections of each PDF, in order.
-import type { ExportSource } from '../interfaces/export-source.interface';
+import type { ExportPhoto, ExportSource } from '../interfaces/export-source.interface';
 import type { PdfDocument } from './engine';
 import type { LayoutContext, Section } from './layout/layout.interface';
 import { drawSections } from './layout/paginate';
@@ -10,6 +10,7 @@ import { createFindingsSection } from './sections/findings';
 import { createHashSections } from './sections/hashes';
 import { createHeader, drawFooter, drawWatermark, FOOTER_TOP } from './sections/page-frame';
 import { createPairSections } from './sections/pairs';
+import { listBeforePhotos } from './sections/photo';
 import { createSealBlocks } from './sections/seal';
 import { createStopSections } from './sections/stops';
 import { createTitleBlocks } from './sections/title';
@@ -18,12 +19,15 @@ import { createProblemSections } from './sections/warnings';
 
 export interface DocumentDefinition {
   name: string;
+  /** The photos whose dates the title gives. */
+  listPhotos(source: ExportSource): ExportPhoto[];
   /** `title` is the top of the first page, which every PDF shares. */
   createSections(context: LayoutContext, title: Section): Section[];
 }
 
 export const REPORT: DocumentDefinition = {
   name: 'Pre-wash condition report',
+  listPhotos: listBeforePhotos,
   createSections: (context, title) => [
     ...createCoverSections(context, title),
     ...createStopSections(context).map((stop, index) => ({ ...stop, startsPage: index === 0 })),
@@ -36,17 +40,20 @@ export const REPORT: DocumentDefinition = {
 
 export const WAIVER: DocumentDefinition = {
   name: 'Pre-wash waiver',
+  listPhotos: listBeforePhotos,
   createSections: (context, title) => [
     title,
     createWaiverSection(context),
     { blocks: createSealBlocks(context) },
     { ...createFindingsSection(context), keepTogether: true },
     ...createStopSections(context),
+    ...createEarlierNoticeSections(context),
   ],
 };
 
 export const PAIRS: DocumentDefinition = {
   name: 'Before and after',
+  listPhotos: ({ pairs }) => pairs.flatMap(({ before, after }) => [before, after]),
   createSections: (context, title) => [title, ...createPairSections(context)],
 };
 
@@ -58,7 +65,9 @@ export const drawDocument = (
   const header = createHeader(document, source);
   const bounds = { top: MARGIN + header.height + GAP, bottom: FOOTER_TOP - 8 };
   const context: LayoutContext = { document, source, bounds, anchors: new Map() };
-  const title = { blocks: createTitleBlocks(context, definition.name) };
+  const title = {
+    blocks: createTitleBlocks(context, definition.name, definition.listPhotos(source)),
+  };
 
   drawSections(
     context,

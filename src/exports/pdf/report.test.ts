@@ -116,6 +116,13 @@ describe('the full report', () => {
     }
   });
 
+  test('says on the cover and in the hash table that stamped copies are outside the seal', () => {
+    expect(pdfs.report.pages[0].text).toMatch(
+      /original photos.* stamped copies shown here are outside the seal/
+    );
+    expect(pdfs.report.text).toContain('Stamped copies and after shots are outside it.');
+  });
+
   test('embeds the logo and each of the five photos once', () => {
     expect(pdfs.report.bytes.toString('latin1').match(/DCTDecode/g)).toHaveLength(6);
   });

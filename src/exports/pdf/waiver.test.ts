@@ -5,13 +5,20 @@ import { readTemplates, signWaiver } from '@/waivers';
 import { saveClause } from '@/waivers/actions/edit-clauses.action';
 import { addJob, PROFILE, setUpApp } from '../../../test/support/app';
 import { addPin, createLogo, exportPdf } from '../../../test/support/pdf-export';
-import { addPhoto, giveFix, onDisk, shootMissingStops } from '../../../test/support/photos';
+import {
+  addNoticePhoto,
+  addPhoto,
+  giveFix,
+  onDisk,
+  shootMissingStops,
+} from '../../../test/support/photos';
 import { isDark } from '../../../test/support/pixels';
 import {
   CONTRACTOR_SIGNATURE,
   fillWaiver,
   INITIALS,
   recordAbsent,
+  signJob,
 } from '../../../test/support/waivers';
 import { writePairsPdf, writeReportPdf, writeWaiverPdf } from '.';
 
@@ -133,4 +140,14 @@ describe('an absence recorded after the waiver was filled in', () => {
   test('has no signer or initials', () => {
     expect(pdf.text).not.toMatch(/Sample Signer|Initials/);
   });
+});
+
+test('the customer’s copy shows a door notice photographed before the signing', async () => {
+  const app = await setUpApp();
+  const job = await shootMissingStops(app, await addJob(app));
+  const notice = await addNoticePhoto(app, job);
+  await signJob(app, job.id);
+  const { bytes, text } = await exportPdf(app, job, writeWaiverPdf);
+  expect(text).toContain('Door notices');
+  expect(bytes.includes(readFileSync(onDisk(app, job, notice.stamp.path)))).toBe(true);
 });

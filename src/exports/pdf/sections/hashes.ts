@@ -41,8 +41,11 @@ export const createHashSections = (
     `Each file was hashed again on ${checkedAt} and compared with the hash recorded when it was made.`,
     'Times come from the device’s clock.',
   ];
-  if (photos.some(photo => photo.phase === 'after'))
-    sentences.push('The seal does not cover after shots.');
+  if (source.seal) {
+    sentences.push(
+      'The seal covers the original pre-wash photos. Stamped copies and after shots are outside it.'
+    );
+  }
   const section = createTableSection(document, {
     title: 'Photo hashes',
     description: sentences.join(' '),

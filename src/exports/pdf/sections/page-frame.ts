@@ -1,6 +1,7 @@
 // The header, footer and watermark of every page.
 import { fitInside } from '@/helpers/box.helper';
 import { dotted } from '@/helpers/text.helper';
+import { DATE_ORDER_LABELS } from '../../constants/date-orders';
 import type { ExportSource } from '../../interfaces/export-source.interface';
 import { PAGE, type PdfDocument, type PdfPage } from '../engine';
 import { centerVertically, createLines, createRow, stackBlocks } from '../layout/blocks';
@@ -68,12 +69,14 @@ export const drawFooter = ({ document, source }: LayoutContext, page: PdfPage) =
   const style = { ...TEXT.small, x: MARGIN, y: FOOTER_TOP + 5 };
   const [site] = document.wrap(record.site, { ...style, width: FOOTER_SITE_WIDTH, maxLines: 1 });
   const pageLabel = `Page ${page.number} of ${document.pages.length}`;
+  const dateOrderLabel = `Dates are ${DATE_ORDER_LABELS[source.settings.dateOrder]}`;
   const seal = describeSeal(source);
 
   createRule().draw(page, { x: MARGIN, y: FOOTER_TOP });
   page.text(dotted(site, record.absence && 'Not signed', 'Not legal advice'), style);
   page.text(pageLabel, { ...style, width: CONTENT_WIDTH, align: 'right' });
   page.text(seal.text, { ...style, y: style.y + 11, color: seal.color });
+  page.text(dateOrderLabel, { ...style, y: style.y + 11, width: CONTENT_WIDTH, align: 'right' });
 };
 
 export const drawWatermark = (page: PdfPage, text: string) => {

@@ -3,9 +3,10 @@ import { dotted } from '@/helpers/text.helper';
 import { formatMoment } from '@/helpers/time.helper';
 import { formatBearing, formatFix } from '@/helpers/units.helper';
 import type { Size } from '@/interfaces';
+import { DATE_ORDER_LABELS } from '../../constants/date-orders';
 import type { ExportPhoto, ExportSource } from '../../interfaces/export-source.interface';
 import type { PdfDocument, TextStyle } from '../engine';
-import { addMargin, createRow, createText, stackBlocks } from '../layout/blocks';
+import { addMargin, createLines, createRow, createText, stackBlocks } from '../layout/blocks';
 import { createCard } from '../layout/components';
 import type { Block, LayoutContext } from '../layout/layout.interface';
 import { CARD_PADDING, COLORS, CONTENT_WIDTH, GAP, TEXT } from '../layout/theme';
@@ -56,6 +57,12 @@ export const createStampedImage = (
   };
 };
 
+/** Empty unless the photo's band is shown, and has another date order than the PDF. */
+const describeBandDateOrder = ({ settings }: ExportSource, { copy, bandDateOrder }: ExportPhoto) =>
+  copy && bandDateOrder && bandDateOrder !== settings.dateOrder
+    ? `The date on the photo is ${DATE_ORDER_LABELS[bandDateOrder]}.`
+    : '';
+
 /** A photo's time, fix and bearing, followed by its warnings. */
 export const createPhotoFacts = (
   { document, source }: LayoutContext,
@@ -68,6 +75,7 @@ export const createPhotoFacts = (
   const fitsOneLine = document.wrap(dotted(time, position), style).length === 1;
   return stackBlocks([
     createText(document, fitsOneLine ? dotted(time, position) : `${time}\n${position}`, style),
+    ...createLines(document, describeBandDateOrder(source, photo), style),
     ...listPhotoWarnings(photo).map(warning =>
       createText(document, warning, { ...TEXT.alert, width: style.width })
     ),

@@ -11,14 +11,15 @@ export const createSealBlocks = ({ document, source }: LayoutContext): Block[] =
   const { seal, record, problems, exportedAt, settings } = source;
   if (!seal) return [];
   const scope = record.waiver
-    ? 'the photos, pins, wording and signature as they stood at signing'
-    : 'the photos, pins and door notice as they stood when the job was locked';
+    ? 'the original photos, pins, wording and signature as they stood at signing'
+    : 'the original photos, pins and door notice as they stood when the job was locked';
   const checkResult =
     problems.length === 0
       ? `Files matched their recorded hashes on ${formatMoment(exportedAt, settings.dateOrder)}. `
       : '';
   const explanation = [
-    `A SHA-256 of ${scope}. Any later change gives another seal.`,
+    `A SHA-256 of ${scope}.`,
+    'Any later change to these gives another seal. The stamped copies shown here are outside the seal.',
     `${checkResult}Times come from the device’s clock.`,
   ].join('\n');
 

@@ -1,6 +1,7 @@
 import { STOP_NAMES } from '@/constants/trade';
 import { capitalize, dotted } from '@/helpers/text.helper';
-import { formatDate } from '@/helpers/time.helper';
+import { dayOf, formatDate } from '@/helpers/time.helper';
+import type { ExportPhoto, ExportSource } from '../../interfaces/export-source.interface';
 import { addMargin, createText } from '../layout/blocks';
 import { createOverline } from '../layout/components';
 import type { Block, LayoutContext } from '../layout/layout.interface';
@@ -9,13 +10,30 @@ import { createWarningBanners } from './warnings';
 
 const LONG_SITE_LENGTH = 70;
 
-/** The top of a PDF's first page: `documentName`, the job, and any warnings. */
-export const createTitleBlocks = (context: LayoutContext, documentName: string): Block[] => {
+const describeDates = (
+  { record, settings: { dateOrder } }: ExportSource,
+  photos: ExportPhoto[]
+) => {
+  const days = [...new Set(photos.map(photo => dayOf(photo.takenAt)))].sort();
+  const dates = days.map(day => formatDate(day, dateOrder));
+  if (dates.length > 1) return `Photographed ${dates[0]} to ${dates[dates.length - 1]}`;
+  if (dates.length === 1) return `Photographed ${dates[0]}`;
+  return record.lockedAt
+    ? `Locked ${formatDate(record.lockedAt, dateOrder)}`
+    : `Started ${formatDate(record.createdAt, dateOrder)}`;
+};
+
+/** The top of a PDF's first page: `documentName`, the job, the dates of `photos`, and any warnings. */
+export const createTitleBlocks = (
+  context: LayoutContext,
+  documentName: string,
+  photos: ExportPhoto[]
+): Block[] => {
   const { document, source } = context;
-  const { site, customerName, createdAt, services, surfaces } = source.record;
+  const { site, customerName, services, surfaces } = source.record;
   const details = dotted(
     customerName,
-    formatDate(createdAt, source.settings.dateOrder),
+    describeDates(source, photos),
     services.map(service => STOP_NAMES[service]).join(', '),
     surfaces.map(capitalize).join(', ')
   );

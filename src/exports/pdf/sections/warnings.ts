@@ -1,5 +1,6 @@
 import { countOf } from '@/helpers/text.helper';
 import type { Fix } from '@/storage';
+import { listMockedFixTitles } from '../../helpers/problems.helper';
 import type { ExportPhoto, ExportSource } from '../../interfaces/export-source.interface';
 import { addLeadingMargin, createLines } from '../layout/blocks';
 import { createBanner, createSection } from '../layout/components';
@@ -53,9 +54,8 @@ const describeProblems = ({ problems }: ExportSource) => {
   };
 };
 
-const describeMockedFixes = ({ photos, record }: ExportSource) => {
-  const events = [...photos.values(), record.waiver, record.absence];
-  const mockedCount = events.filter(event => event?.fix?.mocked).length;
+const describeMockedFixes = (source: ExportSource) => {
+  const mockedCount = listMockedFixTitles(source).length;
   if (mockedCount === 0) return null;
   return {
     color: COLORS.danger,
