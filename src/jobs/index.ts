@@ -1,5 +1,6 @@
 // Records
 export {
+  jobCacheFolder,
   jobFile,
   JOBS_CACHE_DIRECTORY,
   jobSpec,
@@ -27,7 +28,12 @@ export { deletePhoto } from './actions/delete-photo.action';
 export { makeOverview } from './actions/make-overview.action';
 export { renderPair } from './actions/render-pair.action';
 export { settleFixes } from './actions/settle-fixes.action';
-export { finishStamps, pauseStamping, resumeStamping } from './actions/stamp-photos.action';
+export {
+  finishStamps,
+  pauseStamping,
+  resumeStamping,
+  stampPhoto,
+} from './actions/stamp-photos.action';
 export { takePhoto } from './actions/take-photo.action';
 export { pairsOf } from './helpers/pair.helper';
 export { fixAt } from './store/location.store';

@@ -84,7 +84,7 @@ test('acceptance 12: a whole job through to the full PDF in airplane mode', asyn
   const [report] = await exportOutputs(page, ['Full report PDF']);
 
   expect(await page.evaluate(() => navigator.onLine)).toBe(false);
-  expect(report.name).toMatch(/^418-Alder-Court_\d{4}-\d\d-\d\d_report\.pdf$/);
+  expect(report.name).toMatch(/^418-Alder-Court_\d{4}-\d\d-\d\d_\d{6}_report\.pdf$/);
   const pdf = await readPdf(report.bytes);
   for (const expected of ['Cracked glass', 'Locked gate', 'Exterior electrical', 'Sample Signer']) {
     expect(pdf.text).toContain(expected);

@@ -1,5 +1,6 @@
 import { gatherExport } from '@/exports/actions/gather-export.action';
 import type { writeReportPdf } from '@/exports/pdf';
+import { newId } from '@/helpers/id.helper';
 import { editPin, placePin, readDamageTypes } from '@/jobs';
 import { pickLogo } from '@/profile/actions/pick-logo.action';
 import type { TestApp } from './app';
@@ -14,7 +15,8 @@ export const exportPdf = async (
   job: { id: string },
   writePdf: typeof writeReportPdf
 ) => {
-  await writePdf(await gatherExport(workspace, job.id), OUTPUT_PATH, {});
+  const source = await gatherExport(workspace, job.id, { workDirectory: `cache/${newId()}` });
+  await writePdf(source, OUTPUT_PATH, {});
   const bytes = Buffer.from(await files.readBytes(OUTPUT_PATH, 0, await files.size(OUTPUT_PATH)));
   return { ...(await readPdf(bytes)), bytes };
 };

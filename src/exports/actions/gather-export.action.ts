@@ -1,9 +1,8 @@
 import { hasPlan, WATERMARK } from '@/billing';
 import { stampFile } from '@/graphics';
-import { bandText, finishStamps, jobFile, pairsOf } from '@/jobs';
+import { bandText, jobFile, pairsOf, readJob, stampPhoto } from '@/jobs';
 import { settingsOf } from '@/profile';
-import type { Job, Workspace } from '@/storage';
-import { newRunFolders } from '../api/runs.api';
+import { isStorageFull, type Job, type Workspace } from '@/storage';
 import { stopIfCanceled, unlessCanceled } from '../helpers/steps.helper';
 import type {
   CheckedPhoto,
@@ -13,12 +12,31 @@ import type {
 } from '../interfaces/export-source.interface';
 import { checkEvidence } from './check-evidence.action';
 
+/** Any other stamp failure affects one photo, which is then exported without a stamped copy. */
+const rethrowIfStorageFull = async ({ services }: Workspace, error: unknown): Promise<null> => {
+  if (await isStorageFull(services, error)) throw error;
+  return null;
+};
+
+/** Waits for an attempt at each missing stamp. A photo whose attempt fails keeps `stamp: null`. */
+export const attemptStamps = async (workspace: Workspace, jobId: string): Promise<Job> => {
+  const unstampedPhotos = (await readJob(workspace, jobId)).photos.filter(photo => !photo.stamp);
+  await Promise.all(
+    unstampedPhotos.map(photo =>
+      stampPhoto(workspace, jobId, photo).catch((error: unknown) =>
+        rethrowIfStorageFull(workspace, error)
+      )
+    )
+  );
+  return readJob(workspace, jobId);
+};
+
 /** A damaged copy must not keep a sound original out of a report. The job's files stay as found. */
 const copyToShow = async (
   workspace: Workspace,
   job: Job,
   photo: CheckedPhoto,
-  workFolder: string
+  workDirectory: string
 ): Promise<ExportPhoto['copy']> => {
   const stored = job.photos.find(({ id }) => id === photo.id);
   if (!stored?.stamp) return null;
@@ -28,34 +46,31 @@ const copyToShow = async (
   }
   if (photo.originalStatus !== 'ok') return null;
 
-  const path = `${workFolder}/${photo.id}.jpg`;
-  await workspace.services.files.makeFolder(workFolder);
+  const path = `${workDirectory}/${photo.id}.jpg`;
+  await workspace.services.files.makeFolder(workDirectory);
   const size = await stampFile(workspace.services, {
     originalPath: jobFile(workspace, job.id, photo.originalPath),
     handoverPath: path,
-    thumbnailPath: `${workFolder}/${photo.id}-thumbnail.jpg`,
+    thumbnailPath: `${workDirectory}/${photo.id}-thumbnail.jpg`,
     bandText: bandText(job, { ...stored, ...photo }),
     thumbnailEdge: 64,
-  });
-  return { path, ...size };
+  }).catch((error: unknown) => rethrowIfStorageFull(workspace, error));
+  return size && { path, ...size };
 };
 
 /** Waits for a job's stamps, checks every hash, and gives what the outputs are made from. */
 export const gatherExport = async (
   workspace: Workspace,
   jobId: string,
-  {
-    workFolder = newRunFolders(workspace).work,
-    ...options
-  }: StepOptions & { workFolder?: string } = {}
+  { workDirectory, ...options }: StepOptions & { workDirectory: string }
 ): Promise<ExportSource> => {
-  const job = await unlessCanceled(finishStamps(workspace, jobId), options.signal);
+  const job = await unlessCanceled(attemptStamps(workspace, jobId), options.signal);
   const evidence = await checkEvidence(workspace, job, options);
 
   const photos = new Map<string, ExportPhoto>();
   for (const [id, photo] of evidence.photos) {
     stopIfCanceled(options.signal);
-    photos.set(id, { ...photo, copy: await copyToShow(workspace, job, photo, workFolder) });
+    photos.set(id, { ...photo, copy: await copyToShow(workspace, job, photo, workDirectory) });
   }
   const unstamped = [...photos.values()].filter(photo => !photo.stamp);
 

@@ -10,6 +10,7 @@ import {
 } from '../../../test/support/exports';
 import { addAfterPhoto, addPhoto, giveFix } from '../../../test/support/photos';
 import { signJob } from '../../../test/support/waivers';
+import { eraseJob } from '@/jobs/api/jobs.api';
 import { listTree, STORAGE_FULL } from '@/storage';
 import { OUTPUTS } from '../constants/outputs';
 import { openFile, shareFiles } from './share-files.action';
@@ -25,7 +26,9 @@ const STEP_LABELS = [
 ];
 
 const listExportPaths = async ({ services }) =>
-  (await listTree(services.files, 'cache/exports')).map(({ path }) => `cache/exports/${path}`);
+  (await listTree(services.files, 'cache/jobs'))
+    .map(({ path }) => `cache/jobs/${path}`)
+    .filter(path => path.includes('/exports/'));
 
 describe('a signed job with an after shot', () => {
   let fixture, run;
@@ -42,12 +45,12 @@ describe('a signed job with an after shot', () => {
 
   test('gives each of the six outputs its file name and MIME type', () => {
     expect(run.files.map(({ name, mimeType }) => [name, mimeType])).toEqual([
-      ['418-Alder-Court_2027-04-14_report.pdf', 'application/pdf'],
-      ['418-Alder-Court_2027-04-14_waiver.pdf', 'application/pdf'],
-      ['418-Alder-Court_2027-04-14_before-after.pdf', 'application/pdf'],
-      ['before-after_2027-04-15_01-Front.jpg', 'image/jpeg'],
-      ['418-Alder-Court_2027-04-14_pins.csv', 'text/csv'],
-      ['418-Alder-Court_2027-04-14_evidence.zip', 'application/zip'],
+      ['418-Alder-Court_2027-04-14_091244_report.pdf', 'application/pdf'],
+      ['418-Alder-Court_2027-04-14_091244_waiver.pdf', 'application/pdf'],
+      ['418-Alder-Court_2027-04-14_091244_before-after.pdf', 'application/pdf'],
+      ['before-after_2027-04-15_091244_01-Front.jpg', 'image/jpeg'],
+      ['418-Alder-Court_2027-04-14_091244_pins.csv', 'text/csv'],
+      ['418-Alder-Court_2027-04-14_091244_evidence.zip', 'application/zip'],
     ]);
   });
 
@@ -148,7 +151,7 @@ test('rejects before any write when free space is insufficient', async () => {
   disk.set(15e6);
   faults.resetCounts();
   await expect(exportZip(fixture)).rejects.toThrow('about 20 MB of storage, and 15 MB is free');
-  expect(faults.calls.filter(({ path }) => path.startsWith('cache/exports'))).toEqual([]);
+  expect(faults.calls.filter(({ path }) => path.includes('/exports'))).toEqual([]);
 });
 
 test('the next launch removes the partial files of a crashed run', async () => {
@@ -160,6 +163,24 @@ test('the next launch removes the partial files of a crashed run', async () => {
   const app = await relaunch(fixture.app);
   await app.workspace.close();
   expect(await listExportPaths(app)).toEqual([earlierFile.path]);
+});
+
+test('the next launch removes a run that is over an hour old, with its index entry', async () => {
+  const fixture = await setUpExportJob();
+  // The relaunched app's clock starts at the default time again.
+  fixture.app.services.clock.advance(-2 * 3600e3);
+  await exportFile(fixture, 'pins');
+  const app = await relaunch(fixture.app);
+  await app.workspace.close();
+  expect(await listExportPaths(app)).toEqual([]);
+  expect(await app.services.files.list('cache/exports')).toEqual([]);
+});
+
+test('deleting a job removes its exports', async () => {
+  const fixture = await setUpExportJob();
+  const { path } = await exportFile(fixture, 'pins');
+  await eraseJob(fixture.app.workspace, fixture.job.id);
+  expect(await fixture.app.services.files.exists(path)).toBe(false);
 });
 
 test.each([

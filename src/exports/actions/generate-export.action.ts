@@ -1,10 +1,10 @@
 import { hasPlan } from '@/billing';
 import { Refusal } from '@/helpers/errors.helper';
 import { formatBytes } from '@/helpers/units.helper';
-import { finishStamps, readJob } from '@/jobs';
+import { readJob } from '@/jobs';
 import { explainFailure, type Job, type Workspace } from '@/storage';
 import { ensureInkImages } from '@/waivers';
-import { newRunFolders } from '../api/runs.api';
+import { createRun } from '../api/runs.api';
 import { OUTPUT_NAMES, OUTPUTS, type Output } from '../constants/outputs';
 import { estimateRequiredBytes, getDisabledReason } from '../helpers/outputs.helper';
 import { startStep } from '../helpers/progress.helper';
@@ -15,7 +15,7 @@ import type {
   OutputFile,
   RunOptions,
 } from '../interfaces/export-run.interface';
-import { gatherExport } from './gather-export.action';
+import { attemptStamps, gatherExport } from './gather-export.action';
 import { writeOutput } from './write-output.action';
 import { describeSkippedPairs } from './write-pair-images.action';
 
@@ -46,7 +46,7 @@ const checkFreeSpace = async (workspace: Workspace, requiredBytes: number) => {
 const waitForDerivedFiles = async (workspace: Workspace, job: Job, input: Input) => {
   if (job.photos.some(photo => !photo.stamp)) {
     startStep({ label: 'Finishing the stamps' }, input);
-    await unlessCanceled(finishStamps(workspace, job.id), input.signal);
+    await unlessCanceled(attemptStamps(workspace, job.id), input.signal);
   }
   if (input.outputs.includes('zip')) {
     await unlessCanceled(ensureInkImages(workspace, job.id), input.signal);
@@ -61,13 +61,13 @@ export const generateExport = async (workspace: Workspace, input: Input): Promis
   await validateOutputs(workspace, job, outputs);
   await checkFreeSpace(workspace, estimateRequiredBytes(outputs, job));
 
-  const { work: workDirectory, done: outputDirectory } = newRunFolders(workspace);
+  const { workDirectory, outputDirectory, createWorkDirectory } = createRun(workspace, job.id);
   try {
     await waitForDerivedFiles(workspace, job, input);
-    await files.makeFolder(workDirectory);
+    await createWorkDirectory();
     const source = await gatherExport(workspace, job.id, {
       ...startStep({ label: 'Checking the hashes', unit: 'Photo' }, input),
-      workFolder: workDirectory,
+      workDirectory,
     });
     const outputFiles: OutputFile[] = [];
     for (const output of outputs) {
@@ -75,7 +75,9 @@ export const generateExport = async (workspace: Workspace, input: Input): Promis
     }
     // Only 'pairImages' can produce no file.
     if (outputFiles.length === 0) {
-      throw new Refusal('Each pair has a photo that is missing or has been altered.');
+      throw new Refusal(
+        'Each pair has a photo that could not be stamped, is missing or has been altered.'
+      );
     }
 
     const exportedFiles: ExportedFile[] = [];

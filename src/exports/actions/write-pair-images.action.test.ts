@@ -22,8 +22,8 @@ const corruptPhoto = (fixture, photo) => {
 test('writes one image per pair, in walk-around order', async () => {
   const { files } = await exportJob(await setUpPairs(), ['pairImages']);
   expect(files.map(file => file.name)).toEqual([
-    'before-after_2027-04-14_01-Front.jpg',
-    'before-after_2027-04-14_02-Back.jpg',
+    'before-after_2027-04-14_091244_01-Front.jpg',
+    'before-after_2027-04-14_091244_02-Back.jpg',
   ]);
 });
 

@@ -8,7 +8,7 @@ const buildReportName = overrides =>
       customerName: 'Alder residence',
       createdAt: '2027-03-31T23:30:00.000-04:00',
       lockedAt: null,
-      absence: null,
+      waiver: null,
       ...overrides,
     },
     'report',
@@ -21,12 +21,20 @@ test.each([
   ['улица Мира 5', 'ulica-Mira-5'],
   ['???', 'Alder-residence'],
 ])('the site %j gives the prefix %j', (site, expectedPrefix) => {
-  expect(buildReportName({ site })).toBe(`${expectedPrefix}_2027-03-31_report.pdf`);
+  expect(buildReportName({ site })).toBe(
+    `${expectedPrefix}_2027-03-31_233000_report_not-signed.pdf`
+  );
 });
 
-test('a locked job uses the local date of the lock', () => {
-  expect(buildReportName({ lockedAt: '2027-04-02T22:00:00.000-04:00' })).toBe(
-    '418-Alder-Court_2027-04-02_report.pdf'
+test('a signed job uses the local date and time of the lock', () => {
+  expect(buildReportName({ lockedAt: '2027-04-02T22:00:00.000-04:00', waiver: {} })).toBe(
+    '418-Alder-Court_2027-04-02_220000_report.pdf'
+  );
+});
+
+test('two jobs with the same site and day get different names', () => {
+  expect(buildReportName({ createdAt: '2027-03-31T23:30:20.000-04:00' })).not.toBe(
+    buildReportName({})
   );
 });
 
@@ -35,7 +43,7 @@ test('any site and customer give a short ASCII name', () => {
   fc.assert(
     fc.property(text, text, (site, customerName) => {
       expect(buildReportName({ site, customerName })).toMatch(
-        /^[A-Za-z0-9][A-Za-z0-9-]{0,59}_2027-03-31_report\.pdf$/
+        /^[A-Za-z0-9][A-Za-z0-9-]{0,59}_2027-03-31_233000_report_not-signed\.pdf$/
       );
     }),
     { seed: 20270414 }

@@ -1,5 +1,6 @@
 import { slugify } from 'transliteration';
-import { dayOf } from '@/helpers/time.helper';
+import { dayOf, formatTime } from '@/helpers/time.helper';
+import type { Moment } from '@/interfaces';
 import type { ConditionRecord } from '@/storage';
 import type { ListedPhoto } from '../interfaces/export-source.interface';
 
@@ -12,26 +13,30 @@ const toAsciiSlug = (text: string): string =>
     .slice(0, MAX_SLUG_LENGTH)
     .replace(/-$/, '');
 
-const joinNameParts = (record: ConditionRecord, parts: string[], extension: string): string =>
-  `${parts.join('_')}${record.absence ? '_not-signed' : ''}.${extension}`;
+const UNSIGNED_SUFFIX = '_not-signed';
 
-/** `418-Alder-Court_2027-04-14_report.pdf`. The date is `lockedAt`, or `createdAt` before the lock. */
+/** `2027-04-14_091244`, in the local time of `moment`. */
+const formatTimestamp = (moment: Moment): string =>
+  `${dayOf(moment)}_${formatTime(moment).replace(/:/g, '')}`;
+
+/** `418-Alder-Court_2027-04-14_091244_report.pdf`, from `lockedAt`, or `createdAt` before the lock. */
 export const buildFileName = (
   record: ConditionRecord,
   suffix: string,
   extension: string
 ): string => {
   const site = toAsciiSlug(record.site) || toAsciiSlug(record.customerName) || 'Job';
-  const date = dayOf(record.lockedAt ?? record.createdAt);
-  return joinNameParts(record, [site, date, suffix], extension);
+  const timestamp = formatTimestamp(record.lockedAt ?? record.createdAt);
+  return `${site}_${timestamp}_${suffix}${record.waiver ? '' : UNSIGNED_SUFFIX}.${extension}`;
 };
 
-/** `before-after_2027-04-14_01-Front.jpg`. Paired images are posted publicly, so it omits the site. */
+/** `before-after_2027-04-14_113005_01-Front.jpg`. It omits the site: pairs are posted publicly. */
 export const buildPairImageName = (
   record: ConditionRecord,
   afterPhoto: ListedPhoto,
   index: number
 ): string => {
   const view = `${String(index + 1).padStart(2, '0')}-${toAsciiSlug(afterPhoto.subject)}`;
-  return joinNameParts(record, ['before-after', dayOf(afterPhoto.takenAt), view], 'jpg');
+  const timestamp = formatTimestamp(afterPhoto.takenAt);
+  return `before-after_${timestamp}_${view}${record.absence ? UNSIGNED_SUFFIX : ''}.jpg`;
 };

@@ -15,7 +15,9 @@ beforeAll(async () => {
   fixture = await setUpExportJob();
   await addPin(fixture.app, fixture.job.id, fixture.back.id, 'José, 6" crack\nby the latch');
   await signJob(fixture.app, fixture.job.id);
-  source = await gatherExport(fixture.app.workspace, fixture.job.id);
+  source = await gatherExport(fixture.app.workspace, fixture.job.id, {
+    workDirectory: 'cache/work',
+  });
 });
 
 /** Encodes one pin per note, parses the CSV, and returns its Note column. */
