@@ -9,6 +9,7 @@ import type { ProductTotal } from '../../../helpers/totals.helper';
 
 const HEIGHT = 204;
 const WIDEST_BAR = 64;
+const MIN_COLUMN_COUNT = 3;
 /** Room above the tallest bar for its figure. */
 const HEADROOM = 1.08;
 /** What the chart keeps around its plot even with its own labels off. */
@@ -57,7 +58,17 @@ export const TotalsChart = ({ totals }: { totals: ProductTotal[] }) => {
   const [width, setWidth] = useState(0);
   const [columnWidth, setColumnWidth] = useState(0);
   const plotWidth = width - MARGINS.paddingLeft - MARGINS.paddingRight;
-  const columns = columnsOf(totals, Math.max(2, Math.floor(plotWidth / (columnWidth || 1))));
+  const columns = columnsOf(
+    totals,
+    Math.max(MIN_COLUMN_COUNT, Math.floor(plotWidth / (columnWidth || 1)))
+  );
+  // Columns narrower than `columnWidth` scale their labels down instead of breaking a word.
+  const labelRowWidth = Math.max(plotWidth, columns.length * columnWidth);
+  const labelRowStyle = {
+    width: labelRowWidth,
+    transformOrigin: 'left top',
+    transform: [{ scale: plotWidth / labelRowWidth }],
+  };
   const spoken = columns.map(({ name, liters }) => `${name} ${formatVolume(liters, volumeUnit)}`);
 
   return (
@@ -90,7 +101,7 @@ export const TotalsChart = ({ totals }: { totals: ProductTotal[] }) => {
             accessibilityLabel={`Mix applied: ${spoken.join(', ')}`}
           />
           <View aria-hidden style={MARGINS}>
-            <View className="flex-row border-t border-line pt-1.5">
+            <View className="flex-row border-t border-line pt-1.5" style={labelRowStyle}>
               {columns.map(({ name }) => (
                 <Text
                   key={name}
