@@ -50,9 +50,10 @@ test('the form previews valid input and explains invalid input', async ({ page }
   });
   await expect(page.getByText('2.5% on the surface')).toBeVisible();
 
+  await page.getByRole('radio', { name: 'Not rinsed' }).click();
   await fillEntry(page, { concentration: '125', volume: '1,250', date: '02/30/2026' });
   await getButton(page, 'Save entry').click();
-  await expect(page.getByRole('alert')).toHaveText([/at most 100%/, /1250 or 1\.25/, /no day 30/]);
+  await expect(page.getByRole('alert')).toHaveText([/up to 100%/, /1250 or 1\.25/, /no day 30/]);
 
   await page.getByRole('radio', { name: 'Yesterday' }).click();
   await expect(page.getByText('no day 30')).toBeHidden();
@@ -67,11 +68,41 @@ test('a new entry reuses the product’s last mix and the last unit', async ({ p
   await expect(entryField(page, 'partsWater')).toHaveValue('10');
   await expect(entryField(page, 'volume')).toBeFocused();
   await fillEntry(page, { volume: '2 1/2' });
+  await page.getByRole('radio', { name: 'Not rinsed' }).click();
   await getButton(page, 'Save entry').click();
   await expect(getProductCard(page)).toHaveText([/2\.5 gal9\.46 L.*3 min dwell/, /2\.64 gal10 L/]);
 
   await getButton(page, 'Add entry').click();
   await expect(page.getByRole('radio', { name: 'gal' })).toBeChecked();
+});
+
+test('an entry is not saved until the rinse is chosen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await getButton(page, 'Add entry').click();
+  await fillEntry(page, {
+    dwell: '5',
+    volume: '10',
+    partsWater: '4',
+    concentration: '6',
+    product: 'Bleach',
+  });
+  await getButton(page, 'Save entry').click();
+  await expect(page.getByText('Choose “Rinsed” or “Not rinsed”.').last()).toBeInViewport();
+
+  await page.getByRole('radio', { name: 'Not rinsed' }).click();
+  await getButton(page, 'Save entry').click();
+  await expect(page.getByRole('button', { name: 'Bleach' })).toContainText('Not rinsed');
+});
+
+test('the chart has a column for each of three products on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await logChemical(page, { volume: '30' });
+  await logChemical(page, { product: 'Degreaser', volume: '20' });
+  await logChemical(page, { product: 'Oxalic acid', volume: '5' });
+  await backToJobs(page);
+
+  await page.getByRole('tab', { name: 'Chemicals' }).click();
+  await expect(page.getByRole('img', { name: 'Mix applied' })).toHaveText('30 L20 L5 L');
 });
 
 test('an entry is edited, deleted and restored', async ({ page }) => {

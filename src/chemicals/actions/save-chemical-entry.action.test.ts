@@ -49,12 +49,21 @@ describe('adding an entry', () => {
     ]);
   });
 
+  test('accepts a date up to exactly one year ahead', async () => {
+    app.services.clock.set('2027-04-14T23:30:00.000-04:00');
+    expect((await addEntry({ date: '4/14/28' })).at).toMatch(/^2028-04-14/);
+    await expect(addEntry({ date: '4/15/28' })).rejects.toThrow('more than a year ahead');
+  });
+
   test('stores null for a blank air temperature', async () => {
     expect((await addEntry({ airTemp: ' ' })).airTempC).toBeNull();
   });
 
   test.each([
-    [{ concentration: '125' }, 'at most 100%'],
+    [{ concentration: '125' }, 'Enter more than 0 and up to 100%.'],
+    [{ volume: { amount: '0', unit: 'L' } }, 'Enter more than 0 and up to 20000 L'],
+    [{ rinsed: null }, 'Choose “Rinsed” or “Not rinsed”.'],
+    [{ date: '1/9/72' }, '01/09/2072 is more than a year ahead. Check the year.'],
     [{ volume: { amount: '1,250', unit: 'L' } }, 'thousands or a decimal'],
     [{ partsProduct: '0', partsWater: '0' }, 'from 0.01'],
     [{ dwell: '2.5' }, 'whole minutes'],

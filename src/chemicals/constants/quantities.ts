@@ -8,7 +8,7 @@ export const CONCENTRATION: Quantity = {
   unit: '%',
   min: 0.001,
   max: 100,
-  outOfRange: 'A concentration is above 0 and at most 100%.',
+  outOfRange: 'Enter more than 0 and up to 100%.',
 };
 
 export const PARTS_PRODUCT: Quantity = {
@@ -52,7 +52,7 @@ export const volumeIn = (unit: VolumeUnit): Quantity => ({
   unit,
   min: 0.001,
   max: 20_000,
-  outOfRange: 'A volume is above 0 and at most 20000 L (5283 gal).',
+  outOfRange: 'Enter more than 0 and up to 20000 L (5283 gal).',
 });
 
 export const temperatureIn = (unit: TempUnit): Quantity => ({

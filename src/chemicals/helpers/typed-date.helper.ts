@@ -86,3 +86,9 @@ export const parseDay = (text: string, order: DateOrder, now: Moment): string =>
   }
   return `${yearMonth}-${D.padStart(2, '0')}`;
 };
+
+/** `day` is an ISO date. The same date next year is not over a year ahead. */
+export const isOverAYearAhead = (day: string, now: Moment): boolean => {
+  const [year, month, dayOfMonth] = dayOf(now).split('-');
+  return day > `${Number(year) + 1}-${month}-${dayOfMonth}`;
+};

@@ -15,21 +15,20 @@ import {
   volumeIn,
 } from '../constants/quantities';
 import { degreesIn, formatAmount, LITERS_PER, partsOf } from './measures.helper';
-import { parseDay } from './typed-date.helper';
+import { isOverAYearAhead, parseDay } from './typed-date.helper';
 import { parseNumber, type Quantity } from './typed-number.helper';
 
 const typedVolumeSchema = z.object({ amount: z.string(), unit: z.enum(['L', 'gal']) });
 
 /** An entry as it stands in its form. */
-export interface TypedEntry extends Pick<
-  ChemicalEntry,
-  'product' | 'surface' | 'method' | 'rinsed'
-> {
+export interface TypedEntry extends Pick<ChemicalEntry, 'product' | 'surface' | 'method'> {
   concentration: string;
   partsProduct: string;
   partsWater: string;
   volume: z.infer<typeof typedVolumeSchema>;
   dwell: string;
+  /** Null until the user chooses. A default would print in the report as their statement. */
+  rinsed: boolean | null;
   date: string;
   airTemp: string;
 }
@@ -64,7 +63,7 @@ export const blankEntry = (job: Job, settings: Settings, now: Moment): TypedEntr
   method: 'downstream',
   dwell: '',
   surface: job.surfaces.length === 1 ? capitalize(job.surfaces.join()) : '',
-  rinsed: false,
+  rinsed: null,
   volume: { amount: '', unit: settings.volumeUnit },
   date: formatDate(now, settings.dateOrder),
   airTemp: '',
@@ -107,10 +106,16 @@ export const typedEntrySchema = (settings: Settings, now: Moment, saved?: Chemic
     surface: typedText(LIMITS.label),
     method: z.enum(METHODS),
     dwell: number(DWELL).refine(Number.isInteger, 'Use whole minutes.'),
-    rinsed: z.boolean(),
-    date: readWith(z.string(), text =>
-      moment.replace(dayOf(moment), parseDay(text, settings.dateOrder, now))
-    ),
+    rinsed: z.boolean().nullable().pipe(z.boolean('Choose “Rinsed” or “Not rinsed”.')),
+    date: readWith(z.string(), text => {
+      const day = parseDay(text, settings.dateOrder, now);
+      if (isOverAYearAhead(day, now)) {
+        throw new Refusal(
+          `${formatDate(day, settings.dateOrder)} is more than a year ahead. Check the year.`
+        );
+      }
+      return moment.replace(dayOf(moment), day);
+    }),
     airTemp: readWith(z.string(), text => {
       if (saved && text === typedEntry(saved, settings).airTemp) return saved.airTempC;
       return text.trim() ? parseNumber(text, temperatureIn(settings.tempUnit)) : null;

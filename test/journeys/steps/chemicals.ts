@@ -38,7 +38,7 @@ export const logChemical = async (page: Page, typed: Typed = {}) => {
     dwell: '10',
     ...typed,
   });
-  await page.getByRole('switch', { name: 'Rinsed' }).click();
+  await page.getByRole('radio', { name: 'Rinsed', exact: true }).click();
   await page.getByRole('button', { name: 'Save entry' }).click();
   await expect(page.getByRole('button', { name: 'Add entry' })).toBeVisible();
 };

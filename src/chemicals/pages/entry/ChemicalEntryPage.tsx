@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, IconButton, Screen, Section, useSubmit } from '@/components';
+import { Button, IconButton, Screen, Section, toast, useSubmit } from '@/components';
 import { withJob, type JobPageProps } from '@/jobs/ui';
 import { saveChemicalEntry } from '../../actions/save-chemical-entry.action';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
@@ -19,6 +19,11 @@ const ChemicalEntry = ({ job, route, navigation }: JobPageProps<'ChemicalEntry'>
     (workspace, typed) => saveChemicalEntry(workspace, { ...route.params, ...typed }),
     () => navigation.goBack()
   );
+  // An invalid text field is focused and scrolls into view. The rinse choice can stay off screen.
+  const showRinseError = () => {
+    const message = entry.form.getFieldState('rinsed').error?.message;
+    if (message) toast('warning', message);
+  };
   const onDeleted = () => {
     release();
     navigation.goBack();
@@ -41,7 +46,7 @@ const ChemicalEntry = ({ job, route, navigation }: JobPageProps<'ChemicalEntry'>
           />
         )
       }
-      footer={<Button title="Save entry" busy={busy} onPress={() => submit()} />}>
+      footer={<Button title="Save entry" busy={busy} onPress={() => submit(showRinseError)} />}>
       <Section title="The mix">
         <ProductField {...entry} />
         <MixFields {...entry} />

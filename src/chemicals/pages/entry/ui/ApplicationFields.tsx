@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { Platform, View } from 'react-native';
-import { ChooseOne, FormField, SideBySide, Text, ToggleRow } from '@/components';
+import { ChooseOne, FormField, SideBySide, Text } from '@/components';
 import { METHODS, SURFACES, type Surface } from '@/constants/trade';
 import { capitalize, fold } from '@/helpers/text.helper';
 import { useSettings } from '@/profile/ui';
@@ -15,7 +15,8 @@ export const ApplicationFields = ({ form, surfaces }: EntryForm & { surfaces: Su
   const { tempUnit } = useSettings();
   const surface = useWatch({ control, name: 'surface' });
   const method = useController({ control, name: 'method' }).field;
-  const rinsed = useController({ control, name: 'rinsed' }).field;
+  const rinsed = useController({ control, name: 'rinsed' });
+  const rinseOption = rinsed.field.value ? 'Rinsed' : 'Not rinsed';
 
   return (
     <>
@@ -55,13 +56,16 @@ export const ApplicationFields = ({ form, surfaces }: EntryForm & { surfaces: Su
           trailing={<Text tone="muted">°{tempUnit}</Text>}
         />
       </SideBySide>
-      <ToggleRow
-        kind="switch"
-        icon="water-check-outline"
-        title="Rinsed"
-        checked={rinsed.value}
-        onChange={rinsed.onChange}
-      />
+      <View className="gap-1">
+        <Text variant="label">Rinse</Text>
+        <ChooseOne
+          label="Rinse"
+          options={['Rinsed', 'Not rinsed']}
+          value={rinsed.field.value === null ? null : rinseOption}
+          error={rinsed.fieldState.error?.message}
+          onChange={option => rinsed.field.onChange(option === 'Rinsed')}
+        />
+      </View>
     </>
   );
 };
