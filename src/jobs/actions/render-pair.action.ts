@@ -28,7 +28,8 @@ export const renderPair = async (
   };
   // The name changes with all that shows in the image. It tells no address: pairs are posted.
   const version = sha256OfText(JSON.stringify([afterShot.id, look])).slice(0, 8);
-  const name = `${fileWordOf(job, afterShot)}-before-after-${version}.jpg`;
+  const suffix = job.absence ? '_not-signed' : '';
+  const name = `${fileWordOf(job, afterShot)}-before-after-${version}${suffix}.jpg`;
   const path = `${photoCacheFolder(jobId, afterShot.id)}/${name}`;
   if (await files.exists(path)) return path;
 

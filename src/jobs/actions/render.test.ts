@@ -5,8 +5,9 @@ import { buyPlan } from '@/billing/actions/plan.action';
 import { changeSettings } from '@/profile';
 import { addJob, setUpApp } from '../../../test/support/app';
 import { makeJpeg } from '../../../test/support/jpeg';
-import { addAfterPhoto, addPhoto, onDisk } from '../../../test/support/photos';
+import { addAfterPhoto, addPhoto, onDisk, shootMissingStops } from '../../../test/support/photos';
 import { isBlue, isDark, isRed, readPixels } from '../../../test/support/pixels';
+import { recordAbsent } from '../../../test/support/waivers';
 import { finishStamps, pairsOf, readJob, renderPair } from '..';
 import { renderThumbnail } from './render-thumbnail.action';
 
@@ -89,6 +90,13 @@ describe('a pair', () => {
     expect(read(await render()).equals(read(preview))).toBe(false);
     const pairs = draw.mock.calls.filter(([name]) => name === 'pair');
     expect(pairs.map(([, { input }]) => input.watermark)).toEqual(['Preview', null]);
+  });
+
+  test('of an absent job has "_not-signed" in its file name', async () => {
+    await shootMissingStops(app, job);
+    await recordAbsent(app, job.id);
+    await addAfterPhoto(app, job, before);
+    expect(await render()).toMatch(/\/front-before-after-\w{8}_not-signed\.jpg$/);
   });
 
   test('shows a retake at once, while its stamp waits for GPS', async () => {
