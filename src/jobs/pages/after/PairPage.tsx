@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { WATERMARK } from '@/billing';
 import { useHasPlan } from '@/billing/ui';
-import { ask, Button, ChooseOne, IconButton, Row, Screen, Text } from '@/components';
+import { ask, Button, IconButton, Row, Screen, Text } from '@/components';
 import { useAction } from '@/hooks';
 import { changeSettings } from '@/profile';
 import { useSettings } from '@/profile/ui';
@@ -10,8 +10,16 @@ import { sharePair } from '../../actions/share-pair.action';
 import { withJob, type JobPageProps } from '../../components/withJob';
 import { pairsOf, unpairedPhotos, viewName } from '../../helpers/pair.helper';
 import { PairPreview } from './ui/PairPreview';
+import { SegmentedControl } from './ui/SegmentedControl';
 
-const LAYOUT_NAMES = { side: 'Side by side', stacked: 'Stacked' };
+const LAYOUT_OPTIONS = [
+  { value: 'side', title: 'Side by side' },
+  { value: 'stacked', title: 'Stacked' },
+] as const;
+const RATIO_OPTIONS = [
+  { value: '1:1', title: 'Square 1:1' },
+  { value: '4:5', title: 'Portrait 4:5' },
+] as const;
 /** Beside Retake and Share in a wide window, and below them in a narrow one. */
 const MAIN_BUTTON_CLASSES = 'max-w-full grow basis-[16rem]';
 
@@ -19,25 +27,19 @@ const PairChoices = () => {
   const { pairLayout, pairRatio } = useSettings();
   const change = useAction(changeSettings);
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-6 gap-y-2">
-      <View className="max-w-full">
-        <ChooseOne
-          label="Layout"
-          options={['side', 'stacked'] as const}
-          nameOf={layout => LAYOUT_NAMES[layout]}
-          value={pairLayout}
-          onChange={layout => change.mutate({ pairLayout: layout })}
-        />
-      </View>
-      <View className="max-w-full">
-        <ChooseOne
-          label="Ratio"
-          options={['1:1', '4:5'] as const}
-          nameOf={ratio => (ratio === '1:1' ? 'Square 1:1' : 'Portrait 4:5')}
-          value={pairRatio}
-          onChange={ratio => change.mutate({ pairRatio: ratio })}
-        />
-      </View>
+    <View className="flex-row flex-wrap gap-2">
+      <SegmentedControl
+        label="Layout"
+        options={LAYOUT_OPTIONS}
+        value={pairLayout}
+        onChange={layout => change.mutate({ pairLayout: layout })}
+      />
+      <SegmentedControl
+        label="Ratio"
+        options={RATIO_OPTIONS}
+        value={pairRatio}
+        onChange={ratio => change.mutate({ pairRatio: ratio })}
+      />
     </View>
   );
 };
