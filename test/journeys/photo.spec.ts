@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { makeJpeg } from '../support/jpeg';
-import { shoot, takePhoto } from './steps/camera';
+import { pairImage, shoot, takePhoto } from './steps/camera';
 import { openFirstPhoto, reopenFirstPhoto } from './steps/first-photo';
 import { chooseFromMenu, goBack, skipStops } from './steps/jobs';
 import { expectPinAt, photoOf, pinMarker, placePin, tapPhoto } from './steps/pins';
@@ -74,6 +74,28 @@ test('deleting a photo shows the next one, or the Walk-around after the last', a
   await expect(getButton(page, 'Shoot: Front')).toBeVisible();
 });
 
+test('a washed stop offers no new before photo, and Delete names its after shot', async ({
+  page,
+}) => {
+  await openFirstPhoto(page);
+  await placePin(page, PIN);
+  await goBack(page);
+  await goBack(page);
+  await page.getByRole('button', { name: 'After shots' }).click();
+  await getButton(page, 'Shoot after: Front').first().click();
+  await takePhoto(page);
+  await pairImage(page).waitFor();
+  await reopenFirstPhoto(page);
+
+  await getButton(page, 'More').click();
+  await expect(getButton(page, 'Delete photo')).toBeVisible();
+  await expect(page.getByText(/^(Retake|Close-up)$/)).toHaveCount(0);
+  await getButton(page, 'Delete photo').click();
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'This photo, its 1 pin and its after shot will be deleted'
+  );
+});
+
 test('the details sheet shows the capture record and opens the handover copy', async ({ page }) => {
   const jpeg = await makeJpeg();
   const expectedHash = createHash('sha256').update(jpeg).digest('hex');
@@ -138,4 +160,29 @@ test('the pins of a locked job are read-only', async ({ page }) => {
   const sheet = page.getByRole('dialog', { name: 'Cracked glass' });
   await expect(sheet.getByRole('button')).toHaveAccessibleName('Close');
   await expect(sheet.getByRole('textbox')).toHaveCount(0);
+});
+
+test('an overlong note keeps its error and the talk button in view', async ({ page }) => {
+  await openFirstPhoto(page);
+  await placePin(page, PIN);
+  await pinMarker(page, 1).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Long note. '.repeat(200));
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(getButton(page, 'Hold to talk')).toBeInViewport();
+
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('alertdialog')).toContainText('2000 characters');
+});
+
+test('the first pin row is in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openFirstPhoto(page);
+  await placePin(page, PIN);
+  await expect(getButton(page, '1 Cracked glass')).toBeInViewport({ ratio: 1 });
+});
+
+test('the photo fills the width of a portrait tablet', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await openFirstPhoto(page, await makeJpeg({ width: 1200, height: 900 }));
+  await expect.poll(() => photoOf(page, stop).boundingBox()).toMatchObject({ width: 820 });
 });

@@ -134,7 +134,7 @@ test('hold to talk appends to the note, and is hidden when speech is denied', as
 });
 
 test('a pin can be placed with the keyboard alone', async ({ page }) => {
-  for (const name of ['Add a pin by area', 'Bottom left', 'Torn screens']) {
+  for (const name of ['Add a pin from a grid', 'Bottom left', 'Torn screens']) {
     await getButton(page, name).press('Enter');
   }
   await expect(getPinRows(page)).toHaveText([/^1Torn screens/]);

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { IconButton, Row, ScrollBody, Text } from '@/components';
-import { useLayout } from '@/hooks';
+import { Row, ScrollBody, Text } from '@/components';
 import type { Size } from '@/interfaces';
 import type { Job, Photo } from '@/storage';
 import { bandText, subjectOf } from '../../helpers/band.helper';
@@ -10,42 +9,28 @@ import { clamp } from '../../helpers/zoom.helper';
 import { useJobFileUri } from '../../hooks/useJobFileUri';
 import { PinBadge } from './Marker';
 import { PinnedPhoto, type PinEditing } from './PinnedPhoto';
-import { useZoom, type Lens } from './useZoom';
+import { useZoom } from './useZoom';
+import { ZoomButtons } from './ZoomButtons';
 
 const LIST_WIDTH = 320;
 const MIN_TWO_COLUMN_WIDTH = 560;
-const MIN_BAND_HEIGHT = 60;
+const MIN_BAND_HEIGHT = 28;
 /** In a shorter container the band scrolls with the list, which leaves the photo the full height. */
 const MIN_HEIGHT_FOR_FIXED_BAND = 480;
 
-/** In one column, the photo leaves space for the band, the thumbnails and part of the first pin. */
+/** In one column, the photo leaves space for the band, the thumbnails and the first pin. */
 const getSingleColumnFrame = (photo: Size, container: Size): Size => {
-  const maxHeight = container.height - clamp(container.height * 0.32, 170, 220);
+  const maxHeight = container.height - clamp(container.height * 0.32, 200, 220);
   const fullWidthHeight = (container.width * photo.height) / photo.width;
   const height = Math.round(clamp(fullWidthHeight, container.width / 2, maxHeight));
   return { width: container.width, height };
 };
 
-/** The zoom buttons are here and not on the photo, where they would hide a corner from pins. */
-const Band = ({ text, lens }: { text: string; lens: Lens }) => (
-  <View className="flex-row gap-1.5 bg-band py-1.5 pl-3 pr-1.5">
-    <Text variant="tag" tone="white" maxFontSizeMultiplier={1.2} className="flex-1 self-center">
+const Band = ({ text }: { text: string }) => (
+  <View className="bg-band px-3 py-1.5">
+    <Text variant="tag" tone="white" maxFontSizeMultiplier={1.2}>
       {text}
     </Text>
-    <IconButton
-      variant="glass"
-      icon="magnify-minus-outline"
-      label="Zoom out"
-      disabled={lens.depth === 'whole'}
-      onPress={lens.zoomOut}
-    />
-    <IconButton
-      variant="glass"
-      icon="magnify-plus-outline"
-      label="Zoom in"
-      disabled={lens.depth === 'closest'}
-      onPress={lens.zoomIn}
-    />
   </View>
 );
 
@@ -62,9 +47,8 @@ interface Props {
 
 const MeasuredLayout = (props: Props & { container: Size }) => {
   const { job, photo, container, above, below, editing, onOpenPin } = props;
-  const { isTablet } = useLayout();
   const isLandscape = container.width > container.height;
-  const isTwoColumn = (isTablet || isLandscape) && container.width >= MIN_TWO_COLUMN_WIDTH;
+  const isTwoColumn = isLandscape && container.width >= MIN_TWO_COLUMN_WIDTH;
   const isBandFixed = isTwoColumn && container.height >= MIN_HEIGHT_FOR_FIXED_BAND;
   const [bandHeight, setBandHeight] = useState(MIN_BAND_HEIGHT);
 
@@ -77,19 +61,22 @@ const MeasuredLayout = (props: Props & { container: Size }) => {
   const lens = useZoom(photo, frame);
   const pins = useMemo(() => pinsOfPhoto(job, photo.id), [job, photo.id]);
   const uri = useJobFileUri(job.id, photo.originalPath);
-  const band = <Band text={bandText(job, photo)} lens={lens} />;
+  const band = <Band text={bandText(job, photo)} />;
 
   return (
     <View className={`absolute inset-0 ${isTwoColumn ? 'flex-row' : 'flex-col'}`}>
       <View style={{ width: frame.width }}>
-        <PinnedPhoto
-          uri={uri}
-          label={`Photo of ${subjectOf(job, photo)}`}
-          lens={lens}
-          pins={pins}
-          editing={editing}
-          onOpenPin={onOpenPin}
-        />
+        <View>
+          <PinnedPhoto
+            uri={uri}
+            label={`Photo of ${subjectOf(job, photo)}`}
+            lens={lens}
+            pins={pins}
+            editing={editing}
+            onOpenPin={onOpenPin}
+          />
+          <ZoomButtons lens={lens} />
+        </View>
         {isBandFixed && (
           <View onLayout={event => setBandHeight(event.nativeEvent.layout.height)}>{band}</View>
         )}

@@ -62,13 +62,13 @@ export const HoldToTalk = ({ dictate }: { dictate: () => Dictation }) => {
           onAccessibilityAction={listening ? stop : start}
           // VoiceOver's double tap emits this event and not the `activate` action.
           onAccessibilityTap={listening ? stop : start}
-          className={`min-h-16 flex-row items-center justify-center gap-2 rounded-xl px-4 py-1 ${listening ? 'bg-pin' : 'bg-accent'}`}>
+          className={`min-h-16 flex-row items-center justify-center gap-2 rounded-xl border-2 px-4 py-1 ${listening ? 'border-pin bg-pin' : 'border-accent bg-accent/25'}`}>
           <Icon
             name={listening ? 'waveform' : 'microphone'}
             size={24}
-            tone={listening ? 'white' : 'header'}
+            tone={listening ? 'white' : 'ink'}
           />
-          <Text variant="strong" tone={listening ? 'white' : 'header'} className="shrink">
+          <Text variant="strong" tone={listening ? 'white' : 'ink'} className="shrink">
             {listening ? 'Listening…' : 'Hold to talk'}
           </Text>
         </View>

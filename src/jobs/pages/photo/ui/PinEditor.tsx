@@ -69,7 +69,7 @@ export const PinEditor = ({ job, photo, above }: Props) => {
               />
             )}
             <Button
-              title="Add a pin by area"
+              title="Add a pin from a grid"
               icon="view-grid-plus-outline"
               variant="plain"
               size="sm"

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { askToDiscard, Button, Field, Sheet, SideBySide } from '@/components';
+import { ask, Button, Field, Sheet, SideBySide } from '@/components';
 import { useAction, useLayout, useWorkspace } from '@/hooks';
 import type { Photo } from '@/storage';
 import { editPin } from '../../../actions/edit-pin.action';
@@ -14,14 +14,19 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { HoldToTalk } from './HoldToTalk';
 import { TypePicker } from './TypePicker';
 
+/** About five lines at a font scale of 1. A longer note scrolls inside the field. */
+const NOTE_MAX_HEIGHT = 136;
+
 const NoteField = ({ draft }: { draft: NoteDraft }) => {
   const { text, hearing, error } = useStore(draft.store);
+  const { fontScale } = useWindowDimensions();
   return (
     <Field
       label="Note"
       placeholder="Where it is, and how big"
       multiline
       className="flex-1"
+      style={{ maxHeight: NOTE_MAX_HEIGHT * Math.min(fontScale, 1.5) }}
       value={text}
       readOnly={hearing}
       error={error}
@@ -48,7 +53,14 @@ export const PinSheet = ({ jobId, photo, pin, onClose }: Props) => {
   // The note is saved as it is written, so this asks only about one that could not be.
   const close = async () => {
     if (!(await draft.save())) {
-      if (!(await askToDiscard())) return;
+      const shouldDiscard = await ask({
+        title: 'This note can’t be saved',
+        message: `${draft.store.getState().error} Discard goes back to the note as it was last saved.`,
+        yes: 'Discard',
+        no: 'Keep editing',
+        danger: true,
+      });
+      if (!shouldDiscard) return;
       draft.discard();
     }
     onClose();
