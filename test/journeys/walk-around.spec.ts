@@ -21,6 +21,7 @@ test('acceptance 2: house wash and gutters make six stops, starting at the front
   );
   await expect(getButton(page, 'Shoot: Front')).toBeEnabled();
   await expect(getButton(page, 'Open waiver')).toBeDisabled();
+  await expect(getButton(page, 'Open waiver')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('GPS ±13 ft')).toBeVisible();
 });
 

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button, IconButton, Screen } from '@/components';
 import { STOP_NAMES } from '@/constants/trade';
 import { dotted } from '@/helpers/text.helper';
@@ -31,12 +32,22 @@ const WalkAround = ({ job, navigation }: JobPageProps<'WalkAround'>) => {
       onPress={() => navigation.navigate('EditJob', { jobId })}
     />
   );
-  const mainButton = nextStop ? (
-    <Button
-      title={`Shoot: ${STOP_NAMES[nextStop.kind]}`}
-      icon="camera"
-      onPress={() => openCamera(nextStop)}
-    />
+  const footer = nextStop ? (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        title={`Shoot: ${STOP_NAMES[nextStop.kind]}`}
+        icon="camera"
+        className="max-w-full grow-[3] basis-[12rem]"
+        onPress={() => openCamera(nextStop)}
+      />
+      <Button
+        title="Open waiver"
+        variant="outline"
+        size="md"
+        className="grow-[4] basis-[5.5rem]"
+        disabled
+      />
+    </View>
   ) : (
     <Button
       title="Open waiver"
@@ -51,7 +62,7 @@ const WalkAround = ({ job, navigation }: JobPageProps<'WalkAround'>) => {
       subtitle={dotted(job.customerName, job.site)}
       scrolls={false}
       trailing={!job.lockedAt && editButton}
-      footer={!job.lockedAt && mainButton}>
+      footer={!job.lockedAt && footer}>
       <StopList job={job} onOpen={openStop} onNoAccess={openSheet} />
       {sheetStop && (
         <NoAccessSheet

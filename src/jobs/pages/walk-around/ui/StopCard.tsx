@@ -3,6 +3,7 @@ import { Button, Card, Chip, IconTile, Text, type IconName } from '@/components'
 import { STOP_NAMES, type StopKind } from '@/constants/trade';
 import { dotted } from '@/helpers/text.helper';
 import { formatDateTime } from '@/helpers/time.helper';
+import { useLayout } from '@/hooks';
 import { useSettings } from '@/profile/ui';
 import type { Job, Stop } from '@/storage';
 import { Thumbnail } from '../../../components/Thumbnail';
@@ -75,6 +76,7 @@ export const StopCard = ({
   ...props
 }: Props & { onOpen: () => void; onNoAccess: () => void }) => {
   const { job, stop, isNext } = props;
+  const { isNarrow } = useLayout();
   return (
     <View className="pb-2">
       <Card role="group" aria-label={STOP_NAMES[stop.kind]} padding="none" highlighted={isNext}>
@@ -84,18 +86,18 @@ export const StopCard = ({
           <View className="flex-row flex-wrap items-center">
             <Pressable
               role="button"
-              className="max-w-full grow-[99] basis-[11.5rem] active:opacity-70"
+              className="max-w-full grow basis-[11rem] active:opacity-70"
               onPress={onOpen}>
               <Description {...props} />
             </Pressable>
             {stop.state === 'missing' && (
               <Button
                 title="No access"
-                icon="cancel"
+                icon={isNarrow ? undefined : 'cancel'}
                 variant="quiet"
                 size="sm"
                 accessibilityHint={`Gives a reason for skipping ${STOP_NAMES[stop.kind]}.`}
-                className="m-2 grow"
+                className="my-2 ml-auto mr-2"
                 onPress={onNoAccess}
               />
             )}

@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Text } from '@/components';
+import { Text } from '@/components';
 import type { Job, Stop } from '@/storage';
 import { firstMissingStop } from '../../../helpers/job.helper';
 import { StopCard } from './StopCard';
@@ -15,13 +15,10 @@ const getRevealOffset = (list: FlashListRef<Stop>, index: number): number => {
   return Math.ceil(list.getFirstItemOffset() + y + height - list.getWindowSize().height);
 };
 
-const DisabledWaiverStep = () => (
-  <View className="gap-1.5 pb-2.5 pt-1">
-    <Button title="Open waiver" icon="draw-pen" variant="outline" size="md" disabled />
-    <Text variant="caption" tone="muted" className="text-center">
-      Every stop first needs a photo or a no-access reason.
-    </Text>
-  </View>
+const WaiverHint = () => (
+  <Text variant="caption" tone="muted" className="pb-2.5 pt-1 text-center">
+    The waiver opens once no stop is missing.
+  </Text>
 );
 
 interface Props {
@@ -61,7 +58,7 @@ export const StopList = ({ job, onOpen, onNoAccess }: Props) => {
         contentContainerStyle={{ padding: 16, paddingBottom: 6 + (job.lockedAt ? bottom : 0) }}
         onCommitLayoutEffect={revealNextStop}
         ListHeaderComponent={<WalkProgress job={job} />}
-        ListFooterComponent={nextStop && <DisabledWaiverStep />}
+        ListFooterComponent={nextStop && <WaiverHint />}
         renderItem={({ item: stop }) => (
           <StopCard
             job={job}
