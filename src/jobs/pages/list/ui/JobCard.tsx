@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Card, IconTile, Text } from '@/components';
 import { momentOfId } from '@/helpers/id.helper';
@@ -10,6 +10,23 @@ import { Thumbnail } from '../../../components/Thumbnail';
 import { formatProgress } from '../../../helpers/progress.helper';
 import { isReadable, type JobSummary, type ListedJob } from '../../../helpers/summary.helper';
 
+/** The chip's slot is as wide as the widest status, so all cards of one width wrap alike. */
+const Title = ({ job }: { job: JobSummary }) => {
+  const [isWrapped, setWrapped] = useState(false);
+  return (
+    <View className="flex-row flex-wrap-reverse items-end gap-x-1">
+      <Text variant="strong" numberOfLines={2} className="max-w-full grow-[99] basis-[7.5rem]">
+        {job.customerName}
+      </Text>
+      <View
+        className={`grow basis-[5.5rem] flex-row ${isWrapped ? 'justify-start' : 'justify-end'}`}
+        onLayout={event => setWrapped(event.nativeEvent.layout.x === 0)}>
+        <StatusChip status={job.status} />
+      </View>
+    </View>
+  );
+};
+
 const Summary = ({ job }: { job: JobSummary }) => (
   <>
     {job.coverPhotoId ? (
@@ -18,12 +35,7 @@ const Summary = ({ job }: { job: JobSummary }) => (
       <IconTile name="home-outline" size={68} />
     )}
     <View className="flex-1">
-      <View className="flex-row flex-wrap-reverse items-end gap-x-2">
-        <Text variant="strong" numberOfLines={2} className="max-w-full grow basis-[6rem]">
-          {job.customerName}
-        </Text>
-        <StatusChip status={job.status} />
-      </View>
+      <Title job={job} />
       <Text numberOfLines={1}>{job.site}</Text>
       <Text variant="caption" tone="muted">
         {dotted(
