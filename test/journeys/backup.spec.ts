@@ -81,6 +81,18 @@ test('a backup directory that is gone is asked for again', async ({ page }) => {
   await expect(page.getByText('2 backups in this folder')).toBeVisible();
 });
 
+test('a canceled backup says that it was canceled', async ({ page }) => {
+  await setUpBusiness(page);
+  await openSetting(page, 'Backup and restore');
+  // Stalls the copy to the backup directory until it is aborted.
+  await page.evaluate(() => {
+    ReadableStream.prototype.pipeThrough = () => new ReadableStream();
+  });
+  await clickButton(page, 'Back up now');
+  await clickButton(page, 'Cancel');
+  await expect(page.getByText('The backup was canceled.')).toBeVisible();
+});
+
 test('a restore that loses a job names it and requires an acknowledgment', async ({ page }) => {
   await setUpBusiness(page);
   await openSetting(page, 'Backup and restore');

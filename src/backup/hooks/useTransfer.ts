@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { ask, type Scroller } from '@/components';
+import { ask, toast, type Scroller } from '@/components';
 import { useStack, useWorkspace } from '@/hooks';
 import { explainFailure } from '@/storage';
 import type { Step, Watcher } from '../helpers/progress.helper';
@@ -24,7 +24,9 @@ export const useTransfer = (task: 'backup' | 'restore') => {
     try {
       await work({ signal, onStep: next => signal.aborted || setStep(next) });
     } catch (error) {
-      if (!signal.aborted) setFailure(await explainFailure(services, error));
+      // A toast, because leaving the page also aborts the task.
+      if (signal.aborted) toast('warning', `The ${task} was canceled. Your jobs are as they were.`);
+      else setFailure(await explainFailure(services, error));
     }
     running.current = null;
     setStep(null);
