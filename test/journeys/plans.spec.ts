@@ -21,6 +21,29 @@ test('a refused, then pending, then approved purchase', async ({ page }) => {
   await expect(page.getByText('Your purchase is waiting for approval')).toBeHidden();
 });
 
+test('a purchase replaces the toast of a declined attempt', async ({ page }) => {
+  await openSetting(page, 'Plan');
+  const buy = page.getByRole('button', { name: 'Buy Yearly for $59.99' });
+  await expect(buy).toBeVisible();
+  await setStandIns(page, { store: 'refuses' });
+  await buy.click();
+  await expect(page.getByText('The store declined the request.')).toBeVisible();
+
+  await setStandIns(page, { store: 'ok' });
+  await buy.click();
+  await expect(page.getByText('Yearly plan started.')).toBeVisible();
+  await expect(page.getByText('The store declined the request.')).toBeHidden();
+});
+
+test('after a purchase no plan is selected, and Done leaves the page', async ({ page }) => {
+  await openSetting(page, 'Plan');
+  await page.getByRole('button', { name: 'Buy Yearly for $59.99' }).click();
+  await expect(page.getByText('Your plan: Yearly')).toBeVisible();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('button', { name: 'Plan Yearly' })).toBeVisible();
+});
+
 test('a slow store shows progress and leaves the app usable', async ({ page }) => {
   await openSetting(page, 'Plan');
   const buy = page.getByRole('button', { name: 'Buy Yearly for $59.99' });

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { Banner, Button, Screen, Text } from '@/components';
 import { useAction } from '@/hooks';
-import type { PaidPlan } from '@/interfaces';
-import { buyPlan, manageSubscription } from '../../actions/plan.action';
+import type { PageProps, PaidPlan } from '@/interfaces';
+import { manageSubscription } from '../../actions/plan.action';
 import { PLAN_NAMES } from '../../constants/plans';
 import { isEntitled } from '../../helpers/entitlement.helper';
+import { getSelectedPlan } from '../../helpers/selection.helper';
+import { useBuyPlan } from '../../hooks/useBuyPlan';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { usePrices } from '../../hooks/usePrices';
 import { useRestorePurchase } from '../../hooks/useRestorePurchase';
@@ -12,18 +14,17 @@ import { CurrentPlan } from './ui/CurrentPlan';
 import { Offers } from './ui/Offers';
 import { Unlocks } from './ui/Unlocks';
 
-export const PlansPage = () => {
+export const PlansPage = ({ navigation }: PageProps<'Plans'>) => {
   const entitlement = useEntitlement();
   const owned = entitlement.plan;
   const prices = usePrices();
-  const buy = useAction(buyPlan);
+  const buy = useBuyPlan();
   const restore = useRestorePurchase();
   const manage = useAction(manageSubscription);
 
-  const [tapped, setTapped] = useState<PaidPlan>('yearly');
-  const chosen = ([tapped, 'lifetime', 'weekly'] as const).find(
-    plan => plan !== owned && prices.data?.[plan]
-  );
+  const [tapped, setTapped] = useState<PaidPlan | null>(null);
+  const chosen = getSelectedPlan(owned, tapped, prices.data);
+  const doneButton = isEntitled(entitlement) && <Button title="Done" onPress={navigation.goBack} />;
   const buyButton = chosen && (
     <Button
       title={
@@ -37,10 +38,7 @@ export const PlansPage = () => {
   );
 
   return (
-    <Screen
-      title="Plans"
-      subtitle="Paid through your app store"
-      footer={owned !== 'lifetime' && buyButton}>
+    <Screen title="Plans" subtitle="Paid through your app store" footer={buyButton ?? doneButton}>
       {isEntitled(entitlement) && <CurrentPlan entitlement={entitlement} />}
       {buy.data === 'pending' && buy.variables !== owned && (
         <Banner
