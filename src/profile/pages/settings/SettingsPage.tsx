@@ -26,7 +26,7 @@ export const SettingsPage = () => {
         <Row
           icon="domain"
           title="Business profile"
-          subtitle={profile?.name ?? 'Needs to be entered again'}
+          subtitle={profile?.name ?? 'Can’t be read'}
           {...leadsTo('Profile')}
         />
         <Row

@@ -18,23 +18,36 @@ export const BusinessFields = ({ control }: { control: Control<Profile> }) => (
         autoComplete="organization"
       />
     </Section>
+    <FormField
+      control={control}
+      name="phone"
+      label="Phone"
+      placeholder="Optional"
+      inputMode="tel"
+      autoComplete="tel"
+    />
+    <FormField
+      control={control}
+      name="email"
+      label="Email"
+      placeholder="Optional"
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+    />
     <SideBySide>
-      <FormField control={control} name="phone" label="Phone" inputMode="tel" autoComplete="tel" />
       <FormField
         control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
+        name="policyNo"
+        label="Liability policy"
+        placeholder="Optional"
+        {...AS_TYPED}
       />
-    </SideBySide>
-    <SideBySide>
-      <FormField control={control} name="policyNo" label="Liability policy" {...AS_TYPED} />
       <FormField
         control={control}
         name="taxId"
         label="Tax ID"
+        placeholder="Optional"
         hint="Prints on every page"
         {...AS_TYPED}
       />
