@@ -1,4 +1,5 @@
 import type { GraphicsService, Size } from '@/interfaces';
+import { applyBaseDirection } from './bidi';
 import type { TextStyle } from './pdf.interface';
 
 /** The soft mask of a text run. `width`, `height` and `baseline` are in points. */
@@ -22,7 +23,11 @@ export const createDeviceText = (graphics: GraphicsService, folder: string) => {
   const noted = new Map<string, { text: string; fontSize: number; bold: boolean }>();
 
   const maskOf: MaskOf = (text, { size, weight = 'regular' }) => {
-    const input = { text, fontSize: resolutionFor(size), bold: weight !== 'regular' };
+    const input = {
+      text: applyBaseDirection(text),
+      fontSize: resolutionFor(size),
+      bold: weight !== 'regular',
+    };
     const key = JSON.stringify(input);
     const mask = drawn.get(key);
     if (!mask) {

@@ -1,6 +1,7 @@
 import { PDFHexString } from '@cantoo/pdf-lib';
 import printFonts from '@/assets/print-fonts.json';
 import palette from '@/constants/palette.json';
+import { removeDirectionMark, toVisualOrder } from './bidi';
 import type { Draft, DraftPage } from './draft';
 import { colorOp, op, placeOp, scoped } from './operators';
 import type { PdfPage, TextStyle } from './pdf.interface';
@@ -8,13 +9,8 @@ import { advanceOf, runsOf } from './typeface';
 import { lineHeightOf, type Typesetter } from './typesetter';
 
 const ALIGNMENTS = { left: 0, center: 0.5, right: 1 };
-const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
 const getTextColor = (style: TextStyle) => style.color ?? palette.light.ink;
-
-/** Readers expect letters in the order that they are seen, and turn right-to-left text around. */
-const asSeen = (text: string) =>
-  RIGHT_TO_LEFT.test(text) ? (text.match(/\d+|./gu) ?? []).reverse().join('') : text;
 
 export const textDrawer = (
   draft: Draft,
@@ -35,12 +31,16 @@ export const textDrawer = (
     const name = draft.refer(page, { kind: 'run', key: path + color, mask, color });
     const picture = `${placeOp({ x, y: -baseline, width, height })}${name} Do\n`;
 
-    const natural = [...text].reduce((sum, letter) => sum + advanceOf(letter, style.weight), 0);
+    const plainText = removeDirectionMark(text);
+    const natural = [...plainText].reduce(
+      (sum, letter) => sum + advanceOf(letter, style.weight),
+      0
+    );
     const unseen =
       op('Tr', 3) +
       op('Tz', (100 * width) / (natural * style.size)) +
-      letters(asSeen(text), { ...style, letterSpacing: 0 }, x);
-    const actualText = PDFHexString.fromText(text).toString();
+      letters(toVisualOrder(text), { ...style, letterSpacing: 0 }, x);
+    const actualText = PDFHexString.fromText(plainText).toString();
     return scoped(picture) + scoped(`/Span << /ActualText ${actualText} >> BDC\n${unseen}EMC\n`);
   };
 

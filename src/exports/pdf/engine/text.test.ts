@@ -103,3 +103,37 @@ describe('letters that Inter lacks', () => {
     expect((await print('חלון סדוק')).text).toBe('חלון סדוק');
   });
 });
+
+describe('a line with right-to-left text', () => {
+  // The test fonts lack Hebrew, and draw a tall box for each letter. Only "xx" is short.
+  const STYLE = { x: 0, y: 0, size: 40, lineHeight: 1 };
+
+  /** The position of "xx" in the last line of `text`, from 0 (left) to 1 (right). */
+  const findLatinWord = async text => {
+    let size;
+    const { pages } = await printLayout(document => {
+      const lastLine = document.wrap(text, { ...STYLE, width: 600 }).at(-1);
+      size = document.addPage().text(lastLine, STYLE);
+    });
+    const pixels = await pages[0].render();
+    const hasInk = (x, height) => pixels.find(isDark, { x, y: 0, width: 10, height }).count > 0;
+    const columns = Array.from({ length: Math.floor(size.width) }, (_, x) => x);
+    return columns.find(x => hasInk(x, STYLE.size) && !hasInk(x, STYLE.size / 4)) / size.width;
+  };
+
+  test('has its first phrase on the right of a Latin word', async () => {
+    expect(await findLatinWord('א xx בצד שמאל')).toBeGreaterThan(0.6);
+  });
+
+  test('stays left-to-right when its paragraph starts with a Latin word', async () => {
+    expect(await findLatinWord('xx בצד שמאל')).toBeLessThan(0.1);
+  });
+
+  test('keeps its paragraph’s direction when it wraps before a Latin word', async () => {
+    expect(await findLatinWord(`א ${'W'.repeat(15)} xx בצד שמאל`)).toBeGreaterThan(0.6);
+  });
+
+  test('extracts in reading order', async () => {
+    expect((await print('סדק ליד AC בצד שמאל')).text).toBe('סדק ליד AC בצד שמאל');
+  });
+});

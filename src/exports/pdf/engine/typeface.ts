@@ -1,5 +1,6 @@
 import printFonts from '@/assets/print-fonts.json';
 import type { Weight } from '@/graphics';
+import { hasRightToLeft } from './bidi';
 
 /** A stretch of one line, all in Inter or all left to the device's fonts. */
 export interface Run {
@@ -10,10 +11,8 @@ export interface Run {
 /** A letter with its accents, a flag, or an emoji with all that is joined to it. */
 const CLUSTER =
   /(?:[\u{1F1E6}-\u{1F1FF}]{2}|.)(?:\p{M}|\u200c|\u200d.|[\u{1F3FB}-\u{1F3FF}]|[\u{E0020}-\u{E007F}])*/gu;
-/** Spaces, digits and punctuation take their direction from the letters around them. */
-const NEUTRAL = /^[ -@]+$/;
 /** Maximum characters per run, which bounds the size of its mask bitmap. */
-const LONGEST_RUN = 200;
+const LONGEST_RUN = 300;
 
 const widthTables: Partial<Record<Weight, Uint16Array>> = {};
 
@@ -40,17 +39,14 @@ export const clustersOf = (text: string): string[] => text.match(CLUSTER) ?? [];
 
 export const runsOf = (line: string): Run[] => {
   if (emsInInter(line) !== null) return [{ text: line, fromDevice: false }];
+  // The device can order bidirectional text only when it is given the whole line.
+  if (hasRightToLeft(line) && line.length <= LONGEST_RUN) return [{ text: line, fromDevice: true }];
   const runs: Run[] = [];
   for (const cluster of clustersOf(line)) {
     const fromDevice = emsInInter(cluster) === null;
-    let text = cluster;
-    // The words of a right-to-left phrase keep their order only when they are drawn together.
-    if (fromDevice && runs.length > 1 && NEUTRAL.test(runs[runs.length - 1]?.text ?? '')) {
-      text = runs.pop()?.text + cluster;
-    }
     const last = runs[runs.length - 1];
-    if (last?.fromDevice === fromDevice && last.text.length < LONGEST_RUN) last.text += text;
-    else runs.push({ text, fromDevice });
+    if (last?.fromDevice === fromDevice && last.text.length < LONGEST_RUN) last.text += cluster;
+    else runs.push({ text: cluster, fromDevice });
   }
   return runs;
 };

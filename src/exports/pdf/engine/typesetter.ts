@@ -1,4 +1,5 @@
 import type { Size } from '@/interfaces';
+import { getDirectionMark, inheritDirection } from './bidi';
 import type { MaskOf } from './device-text';
 import type { TextStyle } from './pdf.interface';
 import { cleanText, clustersOf, emsInInter, isPlainLine, runsOf } from './typeface';
@@ -71,11 +72,11 @@ export const createTypesetter = (maskOf: MaskOf) => {
   const wrap = (text: string, style: TextStyle): string[] => {
     const { width = Infinity, maxLines = Infinity } = style;
     const room = width + SLACK;
-    const paragraphs = cleanText(text).split('\n');
+    const paragraphs = (getDirectionMark(text) + cleanText(text)).split('\n');
     const lines: string[] = [];
     for (const [index, paragraph] of paragraphs.entries()) {
       const broken = breakParagraph(paragraph, style, room, maxLines - lines.length);
-      lines.push(...broken.lines);
+      lines.push(...broken.lines.map(line => inheritDirection(line, paragraph)));
       if (lines.length < maxLines) continue;
       const isCut = broken.overflows || index < paragraphs.length - 1;
       if (isCut) lines.push(withEllipsis(lines.pop() ?? '', style, room));
