@@ -9,6 +9,7 @@ const listRecordedTimes = ({ stops, waiver, absence, earlierNotices }: Condition
     'a pin': photos.flatMap(photo => photo.pins).map(pin => pin.createdAt),
     'a no-access stop': stops.map(stop => stop.noAccess?.at),
     'the initials': waiver?.clauses.map(clause => clause.initials.at) ?? [],
+    'the drawn signature': [waiver?.signatureDrawnAt],
     'the waiver’s opening': [waiver?.openedAt],
   };
 };

@@ -57,7 +57,7 @@ describe('a waiver signed in dark mode', () => {
 
   test('has the signer’s whole name, role, time and coordinates', () => {
     expect(pdf.text).toContain(
-      'Nguyễn Erdős 李 · Owner Signed 04/14/2027 09:20:00 UTC−4 35.22709, -80.84313 ±13 ft'
+      'Nguyễn Erdős 李 · Owner Signature drawn 04/14/2027 09:00:00 UTC−4 Signed 04/14/2027 09:20:00 UTC−4 35.22709, -80.84313 ±13 ft'
     );
   });
 

@@ -66,7 +66,11 @@ export const createSignatureRow = (
       'Customer',
       createSignature(ink.customer),
       dotted(waiver.signerName, waiver.signerRole && capitalize(waiver.signerRole)),
-      `Signed ${formatMoment(waiver.signedAt, settings.dateOrder)}\n${formatFix(waiver.fix, settings.lengthUnit)}`
+      [
+        `Signature drawn ${formatMoment(waiver.signatureDrawnAt, settings.dateOrder)}`,
+        `Signed ${formatMoment(waiver.signedAt, settings.dateOrder)}`,
+        formatFix(waiver.fix, settings.lengthUnit),
+      ].join('\n')
     ),
     ...createLines(document, getFixWarning(waiver.fix), { ...TEXT.alert, width }),
   ]);
