@@ -30,6 +30,7 @@ export const keepWithNext = (block: Block): Block => ({ ...block, keepWithNext: 
 export const padBlock = (block: Block, { left = 0, top = 0, bottom = 0 }): Block => ({
   ...block,
   height: top + block.height + bottom,
+  shrinkTo: undefined,
   draw: (page, { x, y }) => block.draw(page, { x: x + left, y: y + top }),
 });
 
@@ -38,7 +39,7 @@ export const centerVertically = (block: Block, height: number): Block => {
   return padBlock(block, { top: padding, bottom: padding });
 };
 
-/** Joins `blocks` top to bottom. The result has the first one's margin. */
+/** Joins `blocks` top to bottom. The result has the first one's margin, and shrinks by its last. */
 export const stackBlocks = (blocks: Block[]): Block => {
   let height = 0;
   const children = blocks.map((block, index) => {
@@ -46,10 +47,17 @@ export const stackBlocks = (blocks: Block[]): Block => {
     height = offset + block.height;
     return { block, offset };
   });
+  const last = children[children.length - 1];
   return {
     height,
     marginTop: blocks[0]?.marginTop,
-    keepWithNext: blocks[blocks.length - 1]?.keepWithNext,
+    keepWithNext: last?.block.keepWithNext,
+    shrinkTo: maxHeight => {
+      const shrunk = last?.block.shrinkTo?.(maxHeight - last.offset);
+      return shrunk
+        ? stackBlocks([...blocks.slice(0, -1), { ...shrunk, marginTop: last?.block.marginTop }])
+        : null;
+    },
     draw: (page, { x, y }) => {
       for (const { block, offset } of children) block.draw(page, { x, y: y + offset });
     },

@@ -8,6 +8,8 @@ export interface Block {
   marginTop?: number;
   /** Forbids a page break between this block and the next. */
   keepWithNext?: boolean;
+  /** A version no taller than `maxHeight`, or null if the block cannot shrink that far. */
+  shrinkTo?: (maxHeight: number) => Block | null;
   draw(page: PdfPage, origin: Point): void;
 }
 

@@ -24,6 +24,10 @@ const splitAtBreakPoints = ({ blocks, keepTogether }: Section, pageHeight: numbe
   return whole && whole.height <= pageHeight ? [whole] : mergeKeptBlocks(blocks);
 };
 
+/** Null if `block` exceeds `availableHeight` even when shrunk. */
+const fitBlock = (block: Block, availableHeight: number): Block | null =>
+  block.height <= availableHeight + EPSILON ? block : (block.shrinkTo?.(availableHeight) ?? null);
+
 /** Positions every block before drawing any, so a block can refer to a later page's number. */
 export const drawSections = (
   { document, bounds, anchors }: LayoutContext,
@@ -45,10 +49,14 @@ export const drawSections = (
 
   for (const section of sections) {
     const blocks = splitAtBreakPoints(section, bounds.bottom - bounds.top);
-    for (const [index, block] of blocks.entries()) {
+    for (const [index, fullSizeBlock] of blocks.entries()) {
       const isFirst = index === 0;
-      const overflows = getTop(block) + block.height > bounds.bottom + EPSILON;
-      if (cursorY > bounds.top && (overflows || (isFirst && section.startsPage))) {
+      const fittedBlock =
+        isFirst && section.startsPage
+          ? null
+          : fitBlock(fullSizeBlock, bounds.bottom - getTop(fullSizeBlock));
+      const block = fittedBlock ?? fullSizeBlock;
+      if (cursorY > bounds.top && !fittedBlock) {
         page = document.addPage();
         cursorY = bounds.top;
         if (!isFirst && section.continuation) appendBlock(section.continuation);

@@ -15,7 +15,8 @@ import { toJpegFile } from './stamped-copy';
 import { listPhotoWarnings } from './warnings';
 
 const PHOTO_WIDTH = 330;
-const SIDEBAR_WIDTH = CONTENT_WIDTH - PHOTO_WIDTH - GAP;
+/** How far a photo shrinks to avoid a page break. */
+const MIN_PHOTO_SCALE = 0.75;
 /** The height of a stop's heading, a hash line and their margins. */
 const PHOTO_OVERHEAD = 50;
 
@@ -36,7 +37,7 @@ export const createStampedImage = (
   document: PdfDocument,
   { copy, pins }: ExportPhoto,
   maxSize: Size
-): Block => {
+): Block & { width: number } => {
   if (!copy) {
     const style = { ...TEXT.alert, width: maxSize.width - 2 * CARD_PADDING };
     const message = createText(
@@ -44,11 +45,13 @@ export const createStampedImage = (
       'Photo not shown: there is no verified copy of it.',
       style
     );
-    return createCard(message, { width: maxSize.width, tint: COLORS.danger });
+    const { width } = maxSize;
+    return { ...createCard(message, { width, tint: COLORS.danger }), width };
   }
   const file = toJpegFile(copy);
   const { width, height } = fitInside(file, { x: 0, y: 0, ...maxSize });
   return {
+    width,
     height,
     draw: (page, origin) => {
       page.image(file, { ...origin, width, height });
@@ -87,26 +90,44 @@ export const createPhotoBlocks = (context: LayoutContext, photoId: string): Bloc
   const { document, source, bounds } = context;
   const photo = getPhoto(source, photoId);
   const maxHeight = (bounds.bottom - bounds.top) / 2 - PHOTO_OVERHEAD;
-  const figure = stackBlocks([
-    createStampedImage(document, photo, { width: PHOTO_WIDTH, height: maxHeight }),
-    addMargin(3, createText(document, `Original SHA-256 ${photo.sha256}`, TEXT.hash)),
-  ]);
+  const createImage = (height: number) =>
+    createStampedImage(document, photo, { width: PHOTO_WIDTH, height });
+  const fullSizeImage = createImage(maxHeight);
+  const hashLine = addMargin(
+    3,
+    createText(document, `Original SHA-256 ${photo.sha256}`, TEXT.hash)
+  );
 
+  const sidebarWidth = CONTENT_WIDTH - fullSizeImage.width - GAP;
   let sidebar = stackBlocks([
-    createText(document, photo.title, { ...TEXT.label, width: SIDEBAR_WIDTH }),
-    createPhotoFacts(context, photo, { ...TEXT.caption, width: SIDEBAR_WIDTH }),
+    createText(document, photo.title, { ...TEXT.label, width: sidebarWidth }),
+    createPhotoFacts(context, photo, { ...TEXT.caption, width: sidebarWidth }),
   ]);
   let sidebarPinCount = 0;
   for (const pin of photo.pins) {
-    const extended = stackBlocks([sidebar, ...createPinEntry(document, photo, pin, SIDEBAR_WIDTH)]);
-    if (extended.height > figure.height) break;
+    const extended = stackBlocks([sidebar, ...createPinEntry(document, photo, pin, sidebarWidth)]);
+    if (extended.height > fullSizeImage.height) break;
     sidebar = extended;
     sidebarPinCount++;
   }
 
-  const row = createRow([
-    [0, figure],
-    [PHOTO_WIDTH + GAP, sidebar],
-  ]);
-  return [addMargin(8, row), ...createPinGrid(document, photo, photo.pins.slice(sidebarPinCount))];
+  const createFigure = (image: typeof fullSizeImage) => {
+    const row = createRow([
+      [0, image],
+      [image.width + GAP, sidebar],
+    ]);
+    return addMargin(8, stackBlocks([row, hashLine]));
+  };
+  const figure = createFigure(fullSizeImage);
+  const shrinkTo = (availableHeight: number) => {
+    const imageHeight = fullSizeImage.height - (figure.height - availableHeight);
+    const minImageHeight = Math.max(fullSizeImage.height * MIN_PHOTO_SCALE, sidebar.height);
+    return photo.copy && imageHeight >= minImageHeight
+      ? createFigure(createImage(imageHeight))
+      : null;
+  };
+  return [
+    { ...figure, shrinkTo },
+    ...createPinGrid(document, photo, photo.pins.slice(sidebarPinCount)),
+  ];
 };

@@ -1,5 +1,5 @@
 import type { Box } from '@/helpers/box.helper';
-import { MARKER_PATH, MARKER_SIZE, markerAt, pointOf, shownBox } from '@/jobs';
+import { MARKER_PATH, MARKER_SIZE, pointOf, shownBox } from '@/jobs';
 import type { ExportPhoto } from '../../interfaces/export-source.interface';
 import type { PdfDocument, PdfPage, Point } from '../engine';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../layout/blocks';
 import type { Block } from '../layout/layout.interface';
 import { COLORS, CONTENT_WIDTH, GAP, HALF_WIDTH, TEXT } from '../layout/theme';
+import { layOutMarkers } from './marker-layout';
 import { toJpegFile, type StampedCopy } from './stamped-copy';
 
 type Pin = ExportPhoto['pins'][number];
@@ -35,20 +36,22 @@ const drawPinNumber = (page: PdfPage, { number }: Pin, center: Point) => {
 /** Draws each marker with its tip on the pin's position. `pictureBox` excludes the band. */
 export const drawMarkers = (page: PdfPage, pins: Pin[], pictureBox: Box) => {
   const frame = {
-    x: 0,
-    y: 0,
     width: pictureBox.width / MARKER_SCALE,
     height: pictureBox.height / MARKER_SCALE,
   };
+  const toPagePoint = ({ x, y }: Point) => ({
+    x: pictureBox.x + x * MARKER_SCALE,
+    y: pictureBox.y + y * MARKER_SCALE,
+  });
   const halfSize = (MARKER_SIZE * MARKER_SCALE) / 2;
   const paint = { fill: COLORS.pin, stroke: COLORS.white, lineWidth: 2, scale: MARKER_SCALE };
-  for (const pin of pins) {
-    const head = markerAt(frame, frame, pin);
-    if (!head) throw new RangeError(`Pin ${pin.number} at (${pin.x}, ${pin.y}) is outside 0..1.`);
-    const center = {
-      x: pictureBox.x + head.x * MARKER_SCALE,
-      y: pictureBox.y + head.y * MARKER_SCALE,
-    };
+  const markers = layOutMarkers(frame, pins);
+  // A leader line shows only where a head is further from its tip than the marker is long.
+  for (const { tip, head } of markers) {
+    page.line(toPagePoint(tip), toPagePoint(head), { stroke: COLORS.pin, lineWidth: 0.8 });
+  }
+  for (const { pin, head } of markers) {
+    const center = toPagePoint(head);
     page.group({ rotate: { ...center, degrees: (head.turn * 180) / Math.PI } }, () =>
       page.path(MARKER_PATH, { ...paint, x: center.x - halfSize, y: center.y - halfSize })
     );
