@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { jobFile } from '@/jobs';
+import { jobFile, placePin, readDamageTypes, readJob } from '@/jobs';
 import { changeSettings, profileFile, saveProfile } from '@/profile';
 import { pickLogo } from '@/profile/actions/pick-logo.action';
 import { addJob, PROFILE, setUpApp } from '../../../test/support/app';
@@ -103,13 +103,34 @@ test('ink signed in dark mode is dark on white in every PNG', async () => {
   }
 });
 
+test('an absent job that has lost its notice photo fails the seal check', async () => {
+  const job = await recordAbsent(app, jobId);
+  const { seal } = await readRecord(workspace, { ...job, photos: job.photos.slice(0, -1) });
+  expect(seal.intact).toBe(false);
+});
+
 describe('a signed job', () => {
   let job;
   const readModifiedJob = overrides => readRecord(workspace, { ...job, ...overrides });
 
   beforeEach(async () => {
+    const [{ id: typeId }] = await readDamageTypes(workspace);
+    const [{ id: photoId }] = (await readJob(workspace, jobId)).photos;
+    await placePin(workspace, { jobId, photoId, typeId, x: 0.5, y: 0.5 });
     job = await signJob(app, jobId);
   });
+
+  test.each([
+    ['site', () => ({ site: 'Elsewhere' })],
+    ['pin note', () => ({ pins: [{ ...job.pins[0], note: 'Upper pane' }] })],
+    ['stop list', () => ({ stops: job.stops.slice(1) })],
+    ['signer name', () => ({ waiver: { ...job.waiver, signerName: 'Other' } })],
+  ])(
+    'fails the seal check when its stored %s differs from the sealed text',
+    async (_name, getOverrides) => {
+      expect((await readModifiedJob(getOverrides())).seal.intact).toBe(false);
+    }
+  );
 
   test('takes its facts from the sealed text, not from the job document', async () => {
     const { record } = await readModifiedJob({ site: 'Elsewhere' });

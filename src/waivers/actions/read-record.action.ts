@@ -8,10 +8,12 @@ import {
   type ConditionRecord,
   type FileStatus,
   type Job,
+  type Profile,
+  type Waiver,
   type Workspace,
 } from '@/storage';
 import { buildRecord, inkHash } from '../helpers/record.helper';
-import { initialsFor, sealedBusinessOf } from '../helpers/waiver.helper';
+import { initialsFor, sealedBusinessOf, UNFILLED } from '../helpers/waiver.helper';
 
 export interface CheckedInk {
   ink: Ink;
@@ -21,7 +23,7 @@ export interface CheckedInk {
 
 export interface CheckedRecord {
   record: ConditionRecord;
-  /** Null until the job is locked. */
+  /** Null until the job is locked. Intact if its text matches both its hash and the job. */
   seal: { sha256: string; intact: boolean } | null;
   /** Its path is for the file service. */
   logo: (Size & { path: string; status: FileStatus }) | null;
@@ -45,6 +47,29 @@ const parseSealed = (text: string): ConditionRecord | null => {
   }
 };
 
+type Signing = Pick<Waiver, 'signerName' | 'signerRole' | 'signedAt' | 'fix'>;
+
+/** The facts that screens read from the job document. The ink and logo have their own checks. */
+const serializeFacts = (record: ConditionRecord, signing: Signing | null): string =>
+  JSON.stringify({
+    ...record,
+    business: null,
+    waiver: signing?.signedAt
+      ? [signing.signerName, signing.signerRole, signing.signedAt, signing.fix]
+      : null,
+  });
+
+const matchesJob = (sealed: ConditionRecord, job: Job, business: Profile): boolean => {
+  const jobWithoutInk = { ...job, waiver: job.waiver && { ...job.waiver, ...UNFILLED } };
+  try {
+    const rebuilt = buildRecord(jobWithoutInk, business);
+    return serializeFacts(rebuilt, job.waiver) === serializeFacts(sealed, sealed.waiver);
+  } catch {
+    // `buildRecord` rejects a job that has lost a required part, such as its notice photo.
+    return false;
+  }
+};
+
 /** The facts for an export: a locked job's sealed text, or else the job and today's profile. */
 export const readRecord = async (workspace: Workspace, job: Job): Promise<CheckedRecord> => {
   const { seal, waiver } = job;
@@ -63,7 +88,8 @@ export const readRecord = async (workspace: Workspace, job: Job): Promise<Checke
     record,
     seal: seal && {
       sha256: seal.sha256,
-      intact: sealed?.jobId === job.id && sha256OfText(seal.text) === seal.sha256,
+      intact:
+        !!sealed && sha256OfText(seal.text) === seal.sha256 && matchesJob(sealed, job, business),
     },
     logo: record.business.logo && (await checkLogo(record.business.logo)),
     ink: {
