@@ -3,5 +3,6 @@ export { withJob, type JobPageProps } from './components/withJob';
 export { PhotoViewer } from './components/viewer/PhotoViewer';
 export { useLocationWatch } from './hooks/useLocationWatch';
 export { CameraView } from './components/camera/CameraView';
+export { ReasonChips } from './components/ReasonChips';
 export { ServicesField } from './components/ServicesField';
 export { Thumbnail } from './components/Thumbnail';

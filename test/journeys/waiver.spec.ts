@@ -16,7 +16,8 @@ import {
   signWaiver,
   startSigning,
 } from './steps/waiver';
-import { expect, setStandIns, sharedFiles, test } from './support/fixtures';
+import { filesOf } from './support/files';
+import { expect, openApp, setStandIns, sharedFiles, test } from './support/fixtures';
 
 /** Lists each pointer-down outside a text field: the ink pad's label, or 'tap' anywhere else. */
 const recordPointerTargets = async (page: Page) => {
@@ -30,6 +31,18 @@ const recordPointerTargets = async (page: Page) => {
     addEventListener('pointerdown', handlePointerDown, { capture: true });
   });
   return targets;
+};
+
+/** The concatenated text of the only job's saved generations. */
+const readJobDocuments = async (page: Page) => {
+  const files = filesOf(page);
+  const [month] = await files.list('data.1/jobs');
+  const [job] = (await files.list(`data.1/jobs/${month.name}`)).filter(entry => entry.isFolder);
+  const directory = `data.1/jobs/${month.name}/${job.name}`;
+  const documents = (await files.list(directory)).filter(({ name }) => name.endsWith('.json'));
+  return (
+    await Promise.all(documents.map(({ name }) => files.readText(`${directory}/${name}`)))
+  ).join();
 };
 
 test.beforeEach(({ page }) => setUpBusiness(page));
@@ -114,6 +127,33 @@ test('acceptance 9: an absence is blocked until the notice is photographed, then
   await expect(getVisibleText(page, 'Locked: can’t be edited')).toBeVisible();
   await backToJobs(page);
   await expect(page.getByRole('button', { name: 'Alder residence' })).toContainText('Absent');
+});
+
+test('a clause switched off in setup stays off after Back', async ({ page }) => {
+  const plantsSwitch = page.getByRole('switch', { name: 'Plants' });
+  await createWalkedJob(page);
+  await getButton(page, 'Open waiver').click();
+  await plantsSwitch.click();
+  await goBack(page);
+  await getButton(page, 'Open waiver').click();
+  await expect(plantsSwitch).not.toBeChecked();
+});
+
+test('a typed absence reason survives a tap on a chip and a relaunch', async ({ page }) => {
+  const reason = 'At work until six';
+  const reasonField = page.getByRole('textbox', { name: 'Reason' });
+  await createWalkedJob(page);
+  await getButton(page, 'Open waiver').click();
+  await getButton(page, 'Customer absent').click();
+  await reasonField.fill(reason);
+  await page.getByRole('radio', { name: 'After hours' }).click();
+  await page.getByRole('radio', { name: reason }).click();
+  await expect(async () => expect(await readJobDocuments(page)).toContain(reason)).toPass();
+
+  await openApp(page);
+  await page.getByRole('button', { name: 'Alder residence' }).click();
+  await getButton(page, 'Customer absent').click();
+  await expect(reasonField).toHaveValue(reason);
 });
 
 test('six stops, three pins and eight clauses take at most 36 taps and two drawings', async ({

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { askToDiscard, Button, ChooseOne, FormField, Sheet, Text } from '@/components';
+import { askToDiscard, Button, FormField, Sheet, Text } from '@/components';
 import { STOP_NAMES } from '@/constants/trade';
 import { formatDateTime } from '@/helpers/time.helper';
 import { useAction } from '@/hooks';
@@ -11,14 +10,7 @@ import type { Job, Stop } from '@/storage';
 import { markNoAccess } from '../actions/no-access.action';
 import { findReason, listSuggestedReasons, noAccessSchema } from '../helpers/no-access.helper';
 import { useClearNoAccess } from '../hooks/useClearNoAccess';
-
-const MAX_CHIP_LENGTH = 28;
-
-const truncateReason = (reason: string): string => {
-  const characters = [...reason];
-  if (characters.length <= MAX_CHIP_LENGTH) return reason;
-  return `${characters.slice(0, MAX_CHIP_LENGTH).join('').trimEnd()}…`;
-};
+import { ReasonChips } from './ReasonChips';
 
 interface Props {
   job: Job;
@@ -37,15 +29,7 @@ export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) =
     defaultValues: { reason: stop.noAccess?.reason ?? '' },
   });
   const text = useWatch({ control, name: 'reason' });
-  const [drafts, setDrafts] = useState<string[]>([]);
-  const suggestions = listSuggestedReasons(job.stops, drafts);
-  const selectedReason = findReason(suggestions, text) ?? null;
-
-  // The text that a chip overwrites becomes a chip itself, so an accidental tap is reversible.
-  const selectReason = (reason: string) => {
-    setDrafts([...drafts, text]);
-    setValue('reason', reason, { shouldValidate: true });
-  };
+  const suggestions = listSuggestedReasons(job.stops, []);
 
   const clear = useClearNoAccess(job.id, stop, onClose);
   const mark = useAction(markNoAccess);
@@ -59,7 +43,7 @@ export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) =
 
   // Asks only about text that the sheet would not suggest again when reopened.
   const closeSheet = async (onClosed?: () => void) => {
-    const isCustom = !findReason(listSuggestedReasons(job.stops, []), text);
+    const isCustom = !findReason(suggestions, text);
     if (text.trim() && isCustom && !(await askToDiscard())) return;
     onClose();
     onClosed?.();
@@ -112,12 +96,10 @@ export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) =
           )}
         </View>
       )}
-      <ChooseOne
-        label="Common causes"
-        options={suggestions}
-        nameOf={truncateReason}
-        value={selectedReason}
-        onChange={selectReason}
+      <ReasonChips
+        suggestions={suggestions}
+        text={text}
+        onSelect={reason => setValue('reason', reason, { shouldValidate: true })}
       />
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { newId } from '@/helpers/id.helper';
 import { markNoAccess, placePin, readDamageTypes, readJob } from '@/jobs';
 import { deletePhoto } from '@/jobs/actions/delete-photo.action';
 import { deletePin, restorePin } from '@/jobs/actions/delete-pin.action';
@@ -16,7 +17,8 @@ import {
 import { INITIALS, recordAbsent, signJob } from '../../../test/support/waivers';
 import * as fillActions from './fill-waiver.action';
 import { readRecord } from './read-record.action';
-import { recordAbsence } from './record-absence.action';
+import { recordAbsence, saveAbsenceDraft } from './record-absence.action';
+import { overrideClause, selectTemplate } from './set-up-waiver.action';
 import { signWaiver } from './sign-waiver.action';
 import { discardSnapshot, startSigning } from './start-signing.action';
 
@@ -60,6 +62,10 @@ describe.each([
     'undoing a pin’s deletion': () => restorePin(workspace, deletedPin),
     'another no-access reason': () => markNoAccess(workspace, { jobId, stopId, reason: 'Dog' }),
     'clearing no access': () => clearNoAccess(workspace, { jobId, stopId }),
+    'another template': () => selectTemplate(workspace, { jobId, templateId: newId() }),
+    'a clause override': () =>
+      overrideClause(workspace, { jobId, templateId: job.templateId, clauseKey, enabled: false }),
+    'an absence draft': () => saveAbsenceDraft(workspace, { jobId, reason: 'Left early' }),
     'a new snapshot': () => startSigning(workspace, { jobId }),
     'discarding the snapshot': () => discardSnapshot(workspace, jobId),
     'drawn initials': () =>

@@ -3,6 +3,7 @@ import { sha256OfText } from '@/helpers/hash.helper';
 import type { Moment } from '@/interfaces';
 import { fixAt, refuseIfLocked, settleFixes, updateJob } from '@/jobs';
 import { perWorkspace, type Fix, type Job, type Profile, type Workspace } from '@/storage';
+import { verifyOriginals } from '../api/originals.api';
 import { buildRecord } from '../helpers/record.helper';
 import { refuseIfUnwalked } from '../helpers/waiver.helper';
 import { ensureInkImages } from './ensure-ink-images.action';
@@ -39,7 +40,8 @@ export const lockJob = async (
     if (job.photos.some(photo => photo.phase !== 'after' && photo.awaitingFix)) {
       throw new Refusal('A new photo is still waiting for GPS. Try again.');
     }
-    const locked = { ...job, ...outcome, lockedAt: at };
+    await verifyOriginals(workspace, job);
+    const locked = { ...job, ...outcome, absenceReasonDraft: '', lockedAt: at };
     const text = `${JSON.stringify(buildRecord(locked, business), null, 2)}\n`;
     return { ...locked, seal: { text, sha256: sha256OfText(text) } };
   });

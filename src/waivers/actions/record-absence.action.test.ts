@@ -1,8 +1,8 @@
 import { deletePhoto, jobSpec, readJob } from '@/jobs';
-import { addJob, PROFILE, setUpApp } from '../../../test/support/app';
+import { addJob, PROFILE, relaunch, setUpApp } from '../../../test/support/app';
 import { addNoticePhoto, giveFix, shootMissingStops } from '../../../test/support/photos';
-import { fillWaiver, recordAbsent } from '../../../test/support/waivers';
-import { recordAbsence } from './record-absence.action';
+import { fillWaiver, recordAbsent, signJob } from '../../../test/support/waivers';
+import { recordAbsence, saveAbsenceDraft } from './record-absence.action';
 
 const reason = 'Vacant property';
 
@@ -67,4 +67,15 @@ test.each([
   giveFix(app);
   await expect(recording).rejects.toThrow(message);
   expect((await readJob(workspace, jobId)).lockedAt).toBeNull();
+});
+
+test('a draft reason survives a relaunch', async () => {
+  await saveAbsenceDraft(workspace, { jobId, reason });
+  const relaunched = await relaunch(app);
+  expect((await readJob(relaunched.workspace, jobId)).absenceReasonDraft).toBe(reason);
+});
+
+test('a draft reason is in neither the job nor its record once the customer signs', async () => {
+  await saveAbsenceDraft(workspace, { jobId, reason });
+  expect(JSON.stringify(await signJob(app, jobId))).not.toContain(reason);
 });

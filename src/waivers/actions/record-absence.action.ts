@@ -1,9 +1,10 @@
 import { Refusal } from '@/helpers/errors.helper';
 import { accept } from '@/helpers/input.helper';
-import { noticePhotoOf, readJob, refuseIfLocked } from '@/jobs';
+import { noticePhotoOf, readJob, refuseIfLocked, updateJob } from '@/jobs';
 import type { Job, Workspace } from '@/storage';
 import { snapshotBusiness } from '../api/business.api';
 import {
+  absenceDraftSchema,
   absenceFormSchema,
   NOTICE_NEEDED,
   refuseIfUnwalked,
@@ -18,6 +19,15 @@ const noticeIdOf = (job: Job): string => {
   if (!notice) throw new Refusal(NOTICE_NEEDED);
   return notice.id;
 };
+
+export const saveAbsenceDraft = (
+  workspace: Workspace,
+  input: { jobId: string; reason: string }
+): Promise<Job> =>
+  updateJob(workspace, input.jobId, job => ({
+    ...job,
+    absenceReasonDraft: accept(absenceDraftSchema, input).reason,
+  }));
 
 /** Locks the job as not signed. An open snapshot keeps its wording and loses its ink and name. */
 export const recordAbsence = (

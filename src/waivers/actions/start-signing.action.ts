@@ -3,23 +3,14 @@ import { newId } from '@/helpers/id.helper';
 import { refuseIfLocked, updateJob } from '@/jobs';
 import type { Job, Workspace } from '@/storage';
 import { snapshotBusiness } from '../api/business.api';
+import { verifyOriginals } from '../api/originals.api';
 import { readTemplates } from '../api/templates.api';
 import { STATEMENTS } from '../constants/wording';
-import { clausesFor, templateOrDefault, type Switched } from '../helpers/template.helper';
+import { clausesFor, templateOrDefault } from '../helpers/template.helper';
 import { CLAUSE_NEEDED, refuseIfUnwalked, UNFILLED } from '../helpers/waiver.helper';
 
-interface Input {
-  jobId: string;
-  /** In place of the job's template. */
-  templateId?: string;
-  switched?: Switched;
-}
-
 /** Takes the snapshot. One that is already open stays as it is. */
-export const startSigning = (
-  workspace: Workspace,
-  { jobId, templateId, switched = {} }: Input
-): Promise<Job> =>
+export const startSigning = (workspace: Workspace, { jobId }: { jobId: string }): Promise<Job> =>
   updateJob(workspace, jobId, async job => {
     refuseIfLocked(job);
     refuseIfUnwalked(job);
@@ -27,11 +18,12 @@ export const startSigning = (
 
     const openedAt = workspace.services.clock.now();
     const templates = await readTemplates(workspace);
-    const template = templateOrDefault(templates, templateId ?? job.templateId);
-    const clauses = clausesFor(template, job.services, switched)
+    const template = templateOrDefault(templates, job.templateId);
+    const clauses = clausesFor(template, job.services, job.clauseOverrides[template.id])
       .filter(clause => clause.enabled)
       .map(({ key, title, body }) => ({ key, title, body }));
     if (clauses.length === 0) throw new Refusal(CLAUSE_NEEDED);
+    await verifyOriginals(workspace, job);
 
     const business = await snapshotBusiness(workspace, jobId);
     return {

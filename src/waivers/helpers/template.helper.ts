@@ -13,17 +13,18 @@ export const templateWithId = (templates: Templates, templateId: string): Templa
 };
 
 /** A job whose template is gone uses the default. */
-export const templateOrDefault = (templates: Templates, templateId: string): Template =>
+export const templateOrDefault = (templates: Templates, templateId?: string): Template =>
   templates.find(({ id }) => id === templateId) ?? templates[0];
 
-/** Clauses switched on or off for one job alone, by key. */
-export type Switched = Record<string, boolean>;
-
 /** The clauses that bear on any of these services, each on or off as it is for this job. */
-export const clausesFor = (template: Template, services: Service[], switched: Switched): Clause[] =>
+export const clausesFor = (
+  template: Template,
+  services: Service[],
+  overrides: Record<string, boolean> = {}
+): Clause[] =>
   template.clauses
     .filter(clause => clause.services.some(service => services.includes(service)))
-    .map(clause => ({ ...clause, enabled: switched[clause.key] ?? clause.enabled }));
+    .map(clause => ({ ...clause, enabled: overrides[clause.key] ?? clause.enabled }));
 
 /** Undefined for a clause of the contractor's own. */
 export const standardClause = (clauseKey: string): Clause | undefined =>

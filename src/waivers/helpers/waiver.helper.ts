@@ -15,6 +15,8 @@ export const absenceFormSchema = z.object({
   reason: typedText(LIMITS.reason).min(3, 'Give a reason of at least 3 characters.'),
 });
 
+export const absenceDraftSchema = z.object({ reason: typedText(LIMITS.reason) });
+
 /** The customer's part of a waiver, before they have touched it. */
 export const UNFILLED = {
   initials: [],
@@ -72,16 +74,27 @@ export const signingProgress = (waiver: Waiver): number => {
   return done / (waiver.clauses.length + rest.length);
 };
 
-/** `Still needed: 4 initials, photos, name, signature`, or null when it can be signed. */
+/** `Still needed: 4 initials, confirm the photos, name, signature`, or null when it can be signed. */
 export const stillNeeded = (waiver: Waiver): string | null => {
   const left = clausesLeft(waiver).length;
   const needed = [
     left > 0 && countOf(left, 'initial'),
-    !waiver.photosSeen && 'photos',
+    !waiver.photosSeen && 'confirm the photos',
     !waiver.signerName && 'name',
     !waiver.signature && 'signature',
   ].filter(Boolean);
   return needed.length > 0 ? `Still needed: ${needed.join(', ')}` : null;
+};
+
+/** The steps after the clauses. A clause key cannot contain a colon, so the keys never collide. */
+export const STEP_KEYS = { photos: 'step:photos', name: 'step:name', signature: 'step:signature' };
+
+/** A clause key or a `STEP_KEYS` value: the first unfinished step, or else the last step. */
+export const findCurrentStep = (waiver: Waiver): string => {
+  const [clause] = clausesLeft(waiver);
+  if (clause) return clause.key;
+  if (!waiver.photosSeen) return STEP_KEYS.photos;
+  return waiver.signerName ? STEP_KEYS.signature : STEP_KEYS.name;
 };
 
 /** The business as a locked job keeps it. Undefined until the lock. */

@@ -1,18 +1,7 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import {
-  Banner,
-  Button,
-  ChooseOne,
-  FieldError,
-  FormField,
-  Screen,
-  Section,
-  Text,
-} from '@/components';
-import { fold } from '@/helpers/text.helper';
-import { useLocationWatch, withJob, type JobPageProps } from '@/jobs/ui';
+import { Banner, Button, FieldError, FormField, Screen, Section, Text } from '@/components';
+import { ReasonChips, useLocationWatch, withJob, type JobPageProps } from '@/jobs/ui';
 import { PhotoGallery } from '../../components/PhotoGallery';
 import { signingProgress, WAITING_FOR_FIX } from '../../helpers/waiver.helper';
 import { useRecordAbsence } from '../../hooks/useRecordAbsence';
@@ -28,9 +17,8 @@ const COMMON_REASONS = [
 export const AbsencePage = withJob(({ job }: JobPageProps<'Absence'>) => {
   const searching = useLocationWatch().state === 'searching';
   const [photoId, setPhotoId] = useState<string | null>(null);
-  const { form, notice, noticeError, busy, submit } = useRecordAbsence(job);
+  const { form, reasonText, notice, noticeError, busy, submit } = useRecordAbsence(job);
   const { control, setValue } = form;
-  const typed = fold(useWatch({ control, name: 'reason' }));
   const dropped =
     job.waiver && signingProgress(job.waiver) > 0
       ? ' Any initials, name and signature given so far are dropped.'
@@ -63,11 +51,10 @@ export const AbsencePage = withJob(({ job }: JobPageProps<'Absence'>) => {
           message={`Every export will say that it was not signed.${dropped}`}
         />
         <Section title="Why nobody signed">
-          <ChooseOne
-            label="Common causes"
-            options={COMMON_REASONS}
-            value={COMMON_REASONS.find(reason => fold(reason) === typed) ?? null}
-            onChange={reason =>
+          <ReasonChips
+            suggestions={COMMON_REASONS}
+            text={reasonText}
+            onSelect={reason =>
               setValue('reason', reason, { shouldDirty: true, shouldValidate: true })
             }
           />

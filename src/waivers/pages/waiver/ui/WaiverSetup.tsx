@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { Button, ChooseOne, FieldError, Row, Screen, Section, Text } from '@/components';
 import { useAction, useStack } from '@/hooks';
 import { useProfile } from '@/profile/ui';
 import type { Job } from '@/storage';
+import { overrideClause, selectTemplate } from '../../../actions/set-up-waiver.action';
 import { startSigning } from '../../../actions/start-signing.action';
 import { ClauseSwitch } from '../../../components/ClauseSwitch';
 import { LegalNotice } from '../../../components/LegalNotice';
@@ -12,7 +12,6 @@ import {
   nameServices,
   tallyClauses,
   templateOrDefault,
-  type Switched,
 } from '../../../helpers/template.helper';
 import { CLAUSE_NEEDED } from '../../../helpers/waiver.helper';
 import { useTemplates } from '../../../hooks/useTemplates';
@@ -23,8 +22,8 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
   const stack = useStack();
   const query = useTemplates();
   const profile = useProfile().data;
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const [switched, setSwitched] = useState<Switched>({});
+  const { mutate: saveTemplateId } = useAction(selectTemplate);
+  const { mutate: saveOverride } = useAction(overrideClause);
   const start = useAction(startSigning, { onSuccess: () => stack.navigate('Signing', { jobId }) });
   const header = { title: 'Waiver setup', subtitle: job.site };
 
@@ -37,9 +36,9 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
     );
   }
 
-  const template = templateOrDefault(templates, chosenId ?? job.templateId);
+  const template = templateOrDefault(templates, job.templateId);
   const templateId = template.id;
-  const clauses = clausesFor(template, job.services, switched);
+  const clauses = clausesFor(template, job.services, job.clauseOverrides[templateId]);
   const isEmpty = !clauses.some(clause => clause.enabled);
 
   return (
@@ -54,7 +53,7 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
             icon="draw-pen"
             disabled={isEmpty}
             busy={start.isPending}
-            onPress={() => start.mutate({ jobId, templateId, switched })}
+            onPress={() => start.mutate({ jobId })}
           />
         </>
       }>
@@ -66,10 +65,7 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
             options={templates.map(({ id }) => id)}
             nameOf={id => templateOrDefault(templates, id).name}
             value={templateId}
-            onChange={id => {
-              if (id !== templateId) setSwitched({});
-              setChosenId(id);
-            }}
+            onChange={id => saveTemplateId({ jobId, templateId: id })}
           />
         </Section>
       )}
@@ -83,7 +79,9 @@ export const WaiverSetup = ({ job }: { job: Job }) => {
           <ClauseSwitch
             key={clause.key}
             clause={clause}
-            onSwitch={enabled => setSwitched(before => ({ ...before, [clause.key]: enabled }))}
+            onSwitch={enabled =>
+              saveOverride({ jobId, templateId, clauseKey: clause.key, enabled })
+            }
           />
         ))}
       </Section>
