@@ -1,5 +1,6 @@
 // Templates
 export { readTemplates, templatesSpec } from './api/templates.api';
+export { templateOrDefault } from './helpers/template.helper';
 
 // Signing and absence
 export {

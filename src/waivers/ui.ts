@@ -1,1 +1,2 @@
 export { useTemplates } from './hooks/useTemplates';
+export { WaitingForTemplates } from './components/WaitingForTemplates';

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { chooseFromMenu, goBack } from './steps/jobs';
 import { setUpBusiness } from './steps/profile';
 import { clauseCard, getButton } from './steps/waiver';
-import { expect, test } from './support/fixtures';
+import { filesOf } from './support/files';
+import { expect, openApp, test } from './support/fixtures';
 
 const fillField = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name }).fill(text);
@@ -70,4 +71,14 @@ test('a custom clause is added with its services, then deleted', async ({ page }
   await getButton(page, 'Delete clause').click();
   await page.getByRole('alertdialog').getByRole('button', { name: 'Delete clause' }).click();
   await expect(page.getByRole('switch')).toHaveCount(13);
+});
+
+test('"New job" offers the standard waiver when the templates are unreadable', async ({ page }) => {
+  await filesOf(page).makeFolder('data.1/templates');
+  await filesOf(page).writeText('data.1/templates/templates.1.json', '{');
+  await openApp(page);
+  await getButton(page, 'New job').click();
+  await getButton(page, 'Use the standard waiver').click();
+  await getButton(page, 'Start over').click();
+  await expect(page.getByRole('textbox', { name: 'Customer name' })).toBeVisible();
 });

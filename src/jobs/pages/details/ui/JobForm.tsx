@@ -8,17 +8,17 @@ import {
   Screen,
   Section,
   useSubmit,
-  Waiting,
   type IconName,
   type Scroller,
 } from '@/components';
 import { ELEVATIONS, SURFACES } from '@/constants/trade';
 import { capitalize, countOf } from '@/helpers/text.helper';
 import type { Job, Templates, Workspace } from '@/storage';
-import { useTemplates } from '@/waivers/ui';
+import { templateOrDefault } from '@/waivers';
+import { useTemplates, WaitingForTemplates } from '@/waivers/ui';
 import { ServicesField } from '../../../components/ServicesField';
 import { jobDetailsSchema, type JobDetails } from '../../../helpers/job-details.helper';
-import { TemplateChoice, templateOr } from './TemplateChoice';
+import { TemplateChoice } from './TemplateChoice';
 
 interface Props {
   title: string;
@@ -49,7 +49,7 @@ const Form = ({
       site: from?.site ?? '',
       services: from?.services ?? [],
       surfaces: from?.surfaces ?? [],
-      templateId: templateOr(templates, from?.templateId).id,
+      templateId: templateOrDefault(templates, from?.templateId).id,
     },
   });
   const { control } = form;
@@ -120,7 +120,7 @@ export const JobForm = (props: Props) => {
     <Form {...props} templates={templates.data} />
   ) : (
     <Screen title={props.title}>
-      <Waiting query={templates} />
+      <WaitingForTemplates query={templates} />
     </Screen>
   );
 };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Row, Sheet, ToggleRow } from '@/components';
 import { countOf, dotted } from '@/helpers/text.helper';
 import type { Templates } from '@/storage';
+import { templateOrDefault } from '@/waivers';
 
 interface Props {
   templates: Templates;
@@ -9,17 +10,13 @@ interface Props {
   onChange: (templateId: string) => void;
 }
 
-/** A template that has since been deleted gives way to the default. */
-export const templateOr = (templates: Templates, templateId?: string) =>
-  templates.find(({ id }) => id === templateId) ?? templates[0];
-
 export const TemplateChoice = ({ templates, value, onChange }: Props) => {
   const [choosing, setChoosing] = useState(false);
   return (
     <>
       <Row
         icon="file-document-edit-outline"
-        title={templateOr(templates, value).name}
+        title={templateOrDefault(templates, value).name}
         subtitle="Waiver template"
         className="mt-1"
         onPress={() => setChoosing(true)}
