@@ -164,3 +164,22 @@ test('a dot is rejected as a signature and an X is accepted', async ({ page }) =
   await draw(signaturePad(page), LETTER_X);
   await expect(getButton(page, 'Sign')).toBeEnabled();
 });
+
+test('"Continue signing" opens at the first unfinished step', async ({ page }) => {
+  await startSigning(page);
+  await fillWaiver(page);
+  await getButton(page, 'Clear').click();
+  await holdToExit(page);
+  await getButton(page, 'Continue signing').click();
+  await expect(signaturePad(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('"Still needed" scrolls to the first unfinished step', async ({ page }) => {
+  await startSigning(page);
+  await draw(initialsPads(page).first(), INITIALS.strokes);
+  await getButton(page, 'Customer absent').scrollIntoViewIfNeeded();
+  await expect(clauseCard(page, 'Failing coatings')).not.toBeInViewport();
+
+  await getButton(page, 'Still needed: 7 initials, confirm the photos, name, signature').click();
+  await expect(clauseCard(page, 'Failing coatings')).toBeInViewport({ ratio: 1 });
+});

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import type { Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button, Card, ChooseOne, FormField, InkPad, Text } from '@/components';
@@ -14,9 +15,10 @@ interface Props {
   /** With the name as it stands in the field. */
   waiver: Waiver;
   control: Control<{ signerName: string }>;
+  signatureRef: Ref<View>;
 }
 
-export const SignerCard = ({ jobId, waiver, control }: Props) => {
+export const SignerCard = ({ jobId, waiver, control, signatureRef }: Props) => {
   const { signerName, signerRole, signature } = waiver;
   const pad = useSavedPad(signature, (workspace, ink) => saveSignature(workspace, { jobId, ink }));
   const { mutate: saveRole } = useAction(saveSignerRole);
@@ -48,7 +50,7 @@ export const SignerCard = ({ jobId, waiver, control }: Props) => {
         />
       </View>
       <Text>{waiver.statements.consent}</Text>
-      <View className="w-full max-w-[460px] self-center">
+      <View ref={signatureRef} collapsable={false} className="w-full max-w-[460px] self-center">
         <InkPad
           key={pad.key}
           kind="signature"

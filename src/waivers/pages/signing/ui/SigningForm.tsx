@@ -1,12 +1,19 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button, Card, ProgressBar, Screen, Text, type Scroller } from '@/components';
+import { Keyboard, View } from 'react-native';
+import { Button, Card, ProgressBar, Screen, Text } from '@/components';
 import { dotted } from '@/helpers/text.helper';
 import { useStack } from '@/hooks';
 import type { Job, Waiver } from '@/storage';
 import { nameServices } from '../../../helpers/template.helper';
-import { signingProgress, stillNeeded, tallyInitials } from '../../../helpers/waiver.helper';
+import {
+  findCurrentStep,
+  signingProgress,
+  STEP_KEYS,
+  stillNeeded,
+  tallyInitials,
+} from '../../../helpers/waiver.helper';
 import { useSignWaiver } from '../../../hooks/useSignWaiver';
+import { useStepScroll } from '../../../hooks/useStepScroll';
 import { ClauseList } from './ClauseList';
 import { PhotosCard } from './PhotosCard';
 import { SignerCard } from './SignerCard';
@@ -22,8 +29,21 @@ interface Props {
 export const SigningForm = ({ job, snapshot, exit, onOpenPhoto }: Props) => {
   const jobId = job.id;
   const stack = useStack();
-  const scroller = useRef<Scroller>(null);
+  const { scrollRef, contentRef, registerStep, scrollToStep } = useStepScroll();
   const { control, waiver, signing, sign } = useSignWaiver(jobId, snapshot);
+  const shouldResume = useRef(signingProgress(snapshot) > 0);
+
+  const resumeAtCurrentStep = () => {
+    if (!shouldResume.current) return;
+    shouldResume.current = false;
+    // `onLayout` can fire before the native scroll view has its content size.
+    requestAnimationFrame(() => scrollToStep(findCurrentStep(waiver), { animated: false }));
+  };
+
+  const showCurrentStep = () => {
+    Keyboard.dismiss();
+    scrollToStep(findCurrentStep(waiver));
+  };
 
   return (
     <Screen
@@ -31,11 +51,18 @@ export const SigningForm = ({ job, snapshot, exit, onOpenPhoto }: Props) => {
       subtitle={dotted(tallyInitials(waiver), job.site)}
       leading={null}
       trailing={exit}
-      scrollRef={scroller}
+      scrollRef={scrollRef}
       pinned={<ProgressBar label="Signing" fraction={signingProgress(waiver)} className="h-1" />}
-      footer={<SignFooter needed={stillNeeded(waiver)} signing={signing} onSign={sign} />}>
-      <View className="gap-2.5">
-        <Card padding="none" className="px-4 pt-4">
+      footer={
+        <SignFooter
+          needed={stillNeeded(waiver)}
+          signing={signing}
+          onShowNeeded={showCurrentStep}
+          onSign={sign}
+        />
+      }>
+      <View ref={contentRef} collapsable={false} className="gap-2.5" onLayout={resumeAtCurrentStep}>
+        <Card>
           <Text variant="overline" tone="accent-ink">
             {waiver.business.name}
           </Text>
@@ -48,27 +75,35 @@ export const SigningForm = ({ job, snapshot, exit, onOpenPhoto }: Props) => {
           <Text className="mt-2">
             Please read and initial each point, look over the photos, then sign.
           </Text>
-          <View className="mt-3 flex-row flex-wrap items-center justify-between border-t border-line">
-            <Text variant="caption" tone="muted" className="py-2">
-              Not legal advice
-            </Text>
-            <Button
-              title="Customer absent"
-              variant="plain"
-              size="sm"
-              icon="door-closed"
-              className="-mx-3"
-              onPress={() => stack.navigate('Absence', { jobId })}
-            />
-          </View>
+          <Text variant="caption" tone="muted" className="mt-2">
+            Not legal advice
+          </Text>
         </Card>
         <ClauseList
           jobId={jobId}
           waiver={snapshot}
-          scrollTo={y => scroller.current?.scrollTo({ y })}
+          registerStep={registerStep}
+          scrollToStep={scrollToStep}
         />
-        <PhotosCard job={job} waiver={snapshot} onOpen={onOpenPhoto} />
-        <SignerCard jobId={jobId} waiver={waiver} control={control} />
+        <View ref={view => registerStep(STEP_KEYS.photos, view)} collapsable={false}>
+          <PhotosCard job={job} waiver={snapshot} onOpen={onOpenPhoto} />
+        </View>
+        <View ref={view => registerStep(STEP_KEYS.name, view)} collapsable={false}>
+          <SignerCard
+            jobId={jobId}
+            waiver={waiver}
+            control={control}
+            signatureRef={view => registerStep(STEP_KEYS.signature, view)}
+          />
+        </View>
+        <Button
+          title="Customer absent"
+          variant="plain"
+          size="sm"
+          icon="door-closed"
+          className="self-center"
+          onPress={() => stack.navigate('Absence', { jobId })}
+        />
         {signing && <View className="absolute inset-0 bg-page/60" />}
       </View>
     </Screen>
