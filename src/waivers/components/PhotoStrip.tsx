@@ -24,16 +24,16 @@ const PhotoTile = ({ job, photo, onOpen }: Props & { photo: Photo }) => {
       }}
       className="w-22 gap-1 active:opacity-70">
       <Thumbnail jobId={job.id} photoId={photo.id} className="h-22 w-22 rounded-lg" />
-      {pins > 0 && (
-        <View className="absolute right-1 top-1 min-h-6 min-w-6 items-center justify-center rounded-full border-2 border-white bg-pin px-1">
-          <Text variant="tag" tone="white">
-            {pins}
+      <View>
+        <Text variant="tiny" tone="muted" numberOfLines={1}>
+          {name}
+        </Text>
+        {pins > 0 && (
+          <Text variant="tiny" tone="danger">
+            {countOf(pins, 'pin')}
           </Text>
-        </View>
-      )}
-      <Text variant="tiny" tone="muted" numberOfLines={1}>
-        {name}
-      </Text>
+        )}
+      </View>
     </Pressable>
   );
 };
