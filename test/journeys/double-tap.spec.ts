@@ -37,8 +37,11 @@ test.beforeEach(async ({ page }) => {
 
 test('a double tap on "Shoot" takes no photo', async ({ page }) => {
   await startJob(page);
-  await tapTwice(getButton(page, 'Shoot: Front'), shutter(page));
+  const enabledShutter = page.getByRole('button', { name: 'Take photo', disabled: false });
+  await tapTwice(getButton(page, 'Shoot: Front'), enabledShutter);
 
+  // A capture would disable the shutter and then close the camera.
+  await enabledShutter.click({ trial: true });
   await getButton(page, 'Close').click();
   await expect(stopCard(page, 'Front')).toContainText('Missing');
 });
