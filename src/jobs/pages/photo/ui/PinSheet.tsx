@@ -10,7 +10,6 @@ import { SpotCrop } from '../../../components/viewer/SpotCrop';
 import type { NumberedPin } from '../../../helpers/job.helper';
 import { useDeletePin } from '../../../hooks/useDeletePin';
 import { noteDraftOf, type NoteDraft } from '../../../store/note-draft.store';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { HoldToTalk } from './HoldToTalk';
 import { TypePicker } from './TypePicker';
 
@@ -97,24 +96,22 @@ export const PinSheet = ({ jobId, photo, pin, onClose }: Props) => {
         <NoteField draft={draft} />
       </View>
       <HoldToTalk dictate={draft.dictate} />
-      <DoubleTapGuard>
-        <SideBySide>
-          <Button
-            title="Change type"
-            icon="swap-horizontal"
-            variant="outline"
-            size="md"
-            onPress={() => setChangingType(true)}
-          />
-          <Button
-            title="Delete pin"
-            icon="trash-can-outline"
-            variant="danger"
-            size="md"
-            onPress={closeAndDelete}
-          />
-        </SideBySide>
-      </DoubleTapGuard>
+      <SideBySide>
+        <Button
+          title="Change type"
+          icon="swap-horizontal"
+          variant="outline"
+          size="md"
+          onPress={() => setChangingType(true)}
+        />
+        <Button
+          title="Delete pin"
+          icon="trash-can-outline"
+          variant="danger"
+          size="md"
+          onPress={closeAndDelete}
+        />
+      </SideBySide>
     </Sheet>
   );
 };

@@ -16,7 +16,6 @@ import { NewTypeSheet } from '../../../components/NewTypeSheet';
 import { SpotCrop } from '../../../components/viewer/SpotCrop';
 import { iconOfType, typesToPick } from '../../../helpers/damage-type.helper';
 import { useDamageTypes } from '../../../hooks/useDamageTypes';
-import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Of the window's height. It leaves some of the photo in sight. */
 const LIST_SHARE = 0.46;
@@ -62,25 +61,23 @@ export const TypePicker = ({ crop, currentId, onPick, onClose }: Props) => {
           onPress={() => setAdding(true)}
         />
       }>
-      <DoubleTapGuard>
-        <View className="gap-2.5">
-          {listed.map(type => (
-            <Row
-              key={type.id}
-              title={type.label}
-              leading={<IconTile name={iconOfType(type.id)} size={36} />}
-              trailing={
-                type.id === currentId ? (
-                  <Chip label="Current" tone="success" icon="check" />
-                ) : (
-                  type.hidden && <Chip label="Hidden" />
-                )
-              }
-              onPress={() => onPick(type)}
-            />
-          ))}
-        </View>
-      </DoubleTapGuard>
+      <View className="gap-2.5">
+        {listed.map(type => (
+          <Row
+            key={type.id}
+            title={type.label}
+            leading={<IconTile name={iconOfType(type.id)} size={36} />}
+            trailing={
+              type.id === currentId ? (
+                <Chip label="Current" tone="success" icon="check" />
+              ) : (
+                type.hidden && <Chip label="Hidden" />
+              )
+            }
+            onPress={() => onPick(type)}
+          />
+        ))}
+      </View>
       {!types.data && <Waiting query={types} />}
       {types.data && listed.length === 0 && (
         <Placeholder
