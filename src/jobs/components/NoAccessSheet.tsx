@@ -29,7 +29,7 @@ export const NoAccessSheet = ({ job, stop, onClose, onSaved, onShoot }: Props) =
     defaultValues: { reason: stop.noAccess?.reason ?? '' },
   });
   const text = useWatch({ control, name: 'reason' });
-  const suggestions = listSuggestedReasons(job.stops, []);
+  const suggestions = listSuggestedReasons(job.stops);
 
   const clear = useClearNoAccess(job.id, stop, onClose);
   const mark = useAction(markNoAccess);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
-import { fold, tidy, typedText } from '@/helpers/text.helper';
+import { fold, typedText } from '@/helpers/text.helper';
 import type { Stop } from '@/storage';
 
 const SHORTEST_REASON = 3;
@@ -25,13 +25,10 @@ const COMMON_REASONS = [
 export const findReason = (reasons: string[], text: string): string | undefined =>
   reasons.find(reason => fold(reason) === fold(text));
 
-/**
- * The common reasons, then those saved on `stops` (one obstacle often blocks several), then
- * unsaved `drafts`, without blanks or duplicates.
- */
-export const listSuggestedReasons = (stops: Stop[], drafts: string[]): string[] => {
+/** The common reasons, then those saved on `stops` (one obstacle often blocks several). */
+export const listSuggestedReasons = (stops: Stop[]): string[] => {
   const reasons = [...COMMON_REASONS];
-  for (const text of [...stops.map(stop => stop.noAccess?.reason), ...drafts.map(tidy)]) {
+  for (const text of stops.map(stop => stop.noAccess?.reason)) {
     if (text && !findReason(reasons, text)) reasons.push(text);
   }
   return reasons;
