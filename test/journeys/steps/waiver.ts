@@ -23,6 +23,7 @@ export const signaturePad = (page: Page) =>
 export const draw = async (pad: Locator, strokes: number[][]) => {
   const { mouse } = pad.page();
   await pad.evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await pad.page().getByTestId('double-tap-shield').waitFor({ state: 'detached' });
   await pad.hover();
   const box = await pad.boundingBox();
   const scale = box.width / 320;
