@@ -74,27 +74,29 @@ export const InkPad = ({ kind, label, placeholder, initial, onStroke }: Props) =
   });
 
   return (
-    <GestureDetector gesture={pan}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        collapsable={false}
-        onLayout={event => setShownWidth(event.nativeEvent.layout.width || pad.width)}
-        className="w-full max-w-[460px] self-center"
-        style={{ aspectRatio: pad.width / pad.height }}>
-        <View className="pointer-events-none absolute inset-0 items-center justify-center rounded-lg border border-dashed border-edge bg-card">
-          {strokes.length === 0 && <Text tone="muted">{placeholder}</Text>}
-          {strokes.length === 0 && showsScrollHint && (
-            <Text variant="tiny" tone="muted" className="px-2 text-center">
-              To scroll, swipe outside this box
-            </Text>
-          )}
+    // Yoga applies aspectRatio before maxWidth, so one view cannot have both.
+    <View className="w-full max-w-[460px] self-center">
+      <GestureDetector gesture={pan}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          collapsable={false}
+          onLayout={event => setShownWidth(event.nativeEvent.layout.width || pad.width)}
+          style={{ aspectRatio: pad.width / pad.height }}>
+          <View className="pointer-events-none absolute inset-0 items-center justify-center rounded-lg border border-dashed border-edge bg-card">
+            {strokes.length === 0 && <Text tone="muted">{placeholder}</Text>}
+            {strokes.length === 0 && showsScrollHint && (
+              <Text variant="tiny" tone="muted" className="px-2 text-center">
+                To scroll, swipe outside this box
+              </Text>
+            )}
+          </View>
+          <View className="pointer-events-none absolute inset-0">
+            <InkStrokes strokes={strokes} viewBox={`0 0 ${pad.width} ${pad.height}`} />
+          </View>
         </View>
-        <View className="pointer-events-none absolute inset-0">
-          <InkStrokes strokes={strokes} viewBox={`0 0 ${pad.width} ${pad.height}`} />
-        </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </View>
   );
 };
