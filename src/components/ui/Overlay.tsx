@@ -1,4 +1,4 @@
-import { Fragment, useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,13 +16,26 @@ const setOverlay = (id: string, content: ReactNode) => {
   useOverlays.setState(overlays, true);
 };
 
+/** A native View ignores `aria-modal`, so each overlay below the top one is hidden explicitly. */
 const OpenOverlays = () =>
-  [...useOverlays()].map(([id, content]) => <Fragment key={id}>{content}</Fragment>);
+  [...useOverlays()].map(([id, content], index, overlays) => (
+    <View
+      key={id}
+      collapsable={false}
+      aria-hidden={index < overlays.length - 1}
+      style={[StyleSheet.absoluteFill, styles.layer]}>
+      {content}
+    </View>
+  ));
 
 /** Draws the open sheets and dialogs over its children, the latest on top. */
 export const OverlayHost = ({ children }: PropsWithChildren) => (
   <View className="flex-1 overflow-hidden">
-    <View className="flex-1" aria-hidden={useOverlays(overlays => overlays.size > 0)}>
+    {/* If collapsable, each change of `aria-hidden` would detach and reattach the native stack. */}
+    <View
+      className="flex-1"
+      collapsable={false}
+      aria-hidden={useOverlays(overlays => overlays.size > 0)}>
       {children}
     </View>
     <OpenOverlays />
@@ -30,6 +43,7 @@ export const OverlayHost = ({ children }: PropsWithChildren) => (
 );
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   modal: { margin: 0 },
   frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

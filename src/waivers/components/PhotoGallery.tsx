@@ -19,7 +19,7 @@ export const PhotoGallery = ({ job, photos, photoId, onShow, children }: Props) 
   const [previous, photo, next] = [photos[place - 1], photos[place], photos[place + 1]];
   return (
     <View className="flex-1">
-      <View className="flex-1" aria-hidden={!!photo}>
+      <View className="flex-1" collapsable={false} aria-hidden={!!photo}>
         {children}
       </View>
       {photo && (
