@@ -14,13 +14,18 @@ export const ScrollBody = ({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
   useImperativeHandle(ref, () => ({ scrollTo: to => scroll.current?.scrollTo(to) }), []);
 
   useEffect(() => {
-    const reveal = () =>
-      scroll.current?.getNativeScrollRef()?.measureInWindow((_x, top, _width, height) =>
-        TextInput.State.currentlyFocusedInput()?.measureInWindow((_left, y, _wide, tall) => {
+    const reveal = () => {
+      const scrollView = scroll.current?.getNativeScrollRef();
+      const input = TextInput.State.currentlyFocusedInput();
+      // Pages lower in the stack, and the page behind a sheet, receive the same keyboard event.
+      if (!input || !scrollView?.contains(input)) return;
+      scrollView.measureInWindow((_x, top, _width, height) =>
+        input.measureInWindow((_left, y, _wide, tall) => {
           const hidden = Math.min(y + tall + MARGIN - (top + height), y - top);
           if (hidden > 0) scroll.current?.scrollTo({ y: offset.current + hidden });
         })
       );
+    };
     const listener = Keyboard.addListener('keyboardDidShow', () => setTimeout(reveal, SETTLE_MS));
     return () => listener.remove();
   }, []);

@@ -1,4 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from '../common/Button';
@@ -56,6 +57,19 @@ const config: ToastConfig = {
   app: ({ isVisible, props }: ToastConfigParams<Content>) => isVisible && <ToastCard {...props} />,
 };
 
+/** The toast library avoids the keyboard on iOS only, and an edge-to-edge window does not resize. */
+const useKeyboardHeight = () => {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', event => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return height;
+};
+
 export const ToastHost = () => (
   <Toast
     type="app"
@@ -63,6 +77,6 @@ export const ToastHost = () => (
     position="bottom"
     // The swipe handler takes any touch that moves 2 points, so a gloved press would miss Undo.
     swipeable={false}
-    bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
+    bottomOffset={useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_FOOTER}
   />
 );
