@@ -15,6 +15,7 @@ export const ProgressBar = ({
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

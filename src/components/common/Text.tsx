@@ -19,6 +19,7 @@ const VARIANTS = {
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  'aria-live'?: 'polite';
 }
 
 export const Text = ({
@@ -26,10 +27,13 @@ export const Text = ({
   tone = 'ink',
   className = '',
   style,
+  'aria-live': liveRegion,
   ...props
 }: Props) => (
   <NativeText
     maxFontSizeMultiplier={1.5}
+    // Unlike View, React Native's Text does not convert `aria-live`.
+    accessibilityLiveRegion={liveRegion}
     className={`${VARIANTS[variant]} ${className}`}
     style={[{ color: usePalette()[tone] }, style]}
     {...props}

@@ -43,7 +43,7 @@ export const Waiting = ({ query }: { query: Unready }) => {
     </Placeholder>
   ) : (
     <View className="grow items-center justify-center py-8">
-      <ActivityIndicator aria-label="Loading" size="large" color={muted} />
+      <ActivityIndicator accessible accessibilityLabel="Loading" size="large" color={muted} />
     </View>
   );
 };

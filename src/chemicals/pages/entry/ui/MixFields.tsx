@@ -14,6 +14,7 @@ const Strength = ({ form, schema }: EntryForm) => {
   return (
     <View
       aria-live="polite"
+      collapsable={false}
       className="flex-row items-center gap-3 rounded-xl p-3"
       style={useTint('accent')}>
       <Icon name="water-percent" tone="accent-ink" size={30} />

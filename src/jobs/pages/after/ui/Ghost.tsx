@@ -36,6 +36,7 @@ export const Ghost = ({ jobId, before, frame }: Props & { frame: Frame }) => {
     <>
       <View className="pointer-events-none absolute inset-0 items-center justify-center">
         <View
+          accessible
           role="img"
           aria-label="Ghost of the before photo"
           style={{ opacity: peeking ? 1 : percent / 100, transform: [{ rotate: `${turn}deg` }] }}>
@@ -73,7 +74,7 @@ export const GhostSlider = () => {
     <View className="flex-row items-center gap-3">
       <Icon name="ghost-outline" tone="white" size={24} />
       <Slider
-        aria-label="Ghost opacity"
+        accessibilityLabel="Ghost opacity"
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}

@@ -72,7 +72,9 @@ export const DetailsSheet = ({ jobId, photo, onClose }: Props) => {
       onClose={onClose}
       footer={
         <>
-          <View aria-live="polite">{check.data && <Verdict {...check.data} />}</View>
+          <View aria-live="polite" collapsable={false}>
+            {check.data && <Verdict {...check.data} />}
+          </View>
           <SideBySide>
             <Button
               title="Handover copy"

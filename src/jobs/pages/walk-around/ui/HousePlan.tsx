@@ -21,6 +21,7 @@ export const HousePlan = ({ stops }: { stops: Stop[] }) => {
   const next = firstMissingStop({ stops });
   return (
     <View
+      accessible
       role="img"
       aria-label="Plan of the house. Right and left are as seen from the street."
       className="items-center">

@@ -49,6 +49,7 @@ export const LogoRow = ({ value, onChange }: Props) => {
       {open && (
         <Sheet title="Logo" onClose={() => setOpen(false)}>
           <Image
+            accessible
             aria-label="Your logo"
             source={source}
             resizeMode="contain"
