@@ -1,5 +1,7 @@
 module.exports = {
   testMatch: ['<rootDir>/{src,dev,test,modules,scripts}/**/*.test.{ts,tsx}'],
+  // jest.native.config.js runs test/native/.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/native/'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: {
     '\\.[jt]sx?$': [
