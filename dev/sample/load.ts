@@ -1,7 +1,7 @@
 import type { Services } from '@/interfaces';
 import { finishStamps } from '@/jobs';
 import { compassOf } from '@/jobs/store/compass.store';
-import { loadSettings, saveProfile } from '@/profile';
+import { changeSettings, loadSettings, saveProfile } from '@/profile';
 import { pickLogo } from '@/profile/actions/pick-logo.action';
 import { profileDocument } from '@/profile/api/profile.api';
 import { openWorkspace } from '@/storage';
@@ -39,7 +39,10 @@ export const loadSamplesIfRequested = async (
   const completeStep = () => onProgress(++completedStepCount / STEP_COUNT);
   onProgress(0);
   await loadSettings(workspace);
-  if (isFreshInstall) await saveProfile(workspace, { ...PROFILE, logo: await pickLogo(workspace) });
+  if (isFreshInstall) {
+    await saveProfile(workspace, { ...PROFILE, logo: await pickLogo(workspace) });
+    await changeSettings(workspace, { pairLayout: 'stacked', pairRatio: '4:5' });
+  }
   workspace.onClose(compassOf(workspace).watch());
 
   const backgroundTasks: Promise<unknown>[] = [];

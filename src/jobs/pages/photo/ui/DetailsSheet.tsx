@@ -104,7 +104,10 @@ export const DetailsSheet = ({ jobId, photo, onClose }: Props) => {
         value={photo.awaitingFix ? 'Waiting for GPS' : formatFix(fix, lengthUnit)}
         remark={
           fix &&
-          `Fix made ${formatMoment(fix.at, dateOrder)}\n${fix.mocked ? 'Mocked: an app supplied it, not the receiver' : 'Not reported as mocked'}`
+          dotted(
+            `Located ${formatMoment(fix.at, dateOrder)}`,
+            fix.mocked && 'Simulated: an app supplied it, not the GPS'
+          )
         }
         doubtful={!fix || fix.mocked}
       />
