@@ -37,7 +37,7 @@ export {
 export { takePhoto } from './actions/take-photo.action';
 export { pairsOf } from './helpers/pair.helper';
 export { fixAt } from './store/location.store';
-export { bandText, subjectOf } from './helpers/band.helper';
+export { bandText, describeFix, subjectOf } from './helpers/band.helper';
 
 // Pins
 export { addDamageType } from './actions/add-damage-type.action';

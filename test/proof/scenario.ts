@@ -22,6 +22,7 @@ import {
   startSigning,
 } from '@/waivers';
 import { createTemplate } from '@/waivers/actions/edit-templates.action';
+import { overrideClause } from '@/waivers/actions/set-up-waiver.action';
 import { addJob, PROFILE } from '../support/app';
 import { makeBackup, openNewest } from '../support/backup';
 import { addChemical } from '../support/chemicals';
@@ -113,12 +114,18 @@ export const SCENARIO = [
   })),
   ...['right', 'back', 'left'].map(createNoAccessStep).map(markSetupOnly),
   createNoAccessStep('gutters'),
-  createJobActionStep('taking the snapshot', startSigning, async (_job, workspace) => {
-    const [{ clauses }] = await readTemplates(workspace);
-    const enabled = clauses.filter(clause => clause.services.includes('gutters')).slice(0, 2);
-    const entries = clauses.map(clause => [clause.key, enabled.includes(clause)]);
-    return { switched: Object.fromEntries(entries) };
+  markSetupOnly({
+    name: 'disabling all but two clauses',
+    run: async ({ workspace }, job) => {
+      const [template] = await readTemplates(workspace);
+      const clauses = template.clauses.filter(clause => clause.services.includes('gutters'));
+      for (const clause of clauses.slice(2)) {
+        const override = { templateId: template.id, clauseKey: clause.key, enabled: false };
+        await overrideClause(workspace, { jobId: job.id, ...override });
+      }
+    },
   }),
+  createJobActionStep('taking the snapshot', startSigning),
   createJobActionStep('drawing initials', saveInitials, job => ({
     clauseKey: job.waiver.clauses[0].key,
     ink: INITIALS,

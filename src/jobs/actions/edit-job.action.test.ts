@@ -91,12 +91,17 @@ describe('with an open waiver snapshot', () => {
     expect(edited).toMatchObject({ waiver: null, photos: signingJob.photos });
   });
 
-  test('changing surfaces or whitespace keeps the snapshot', async () => {
-    const edited = await editDetails({ surfaces: ['wood'], customerName: ' Alder  residence ' });
+  test('changing only whitespace keeps the whole waiver', async () => {
+    const edited = await editDetails({ customerName: ' Alder  residence ' });
+    expect(edited).toMatchObject({ status: 'signing', waiver: signingJob.waiver });
+  });
+
+  test('changing surfaces keeps the initials and clears the signature', async () => {
+    const edited = await editDetails({ surfaces: ['wood'] });
     expect(edited).toMatchObject({
       surfaces: ['wood'],
       status: 'signing',
-      waiver: signingJob.waiver,
+      waiver: { ...signingJob.waiver, photosSeen: false, signature: null, signatureDrawnAt: null },
     });
   });
 });

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components';
 import { shortSeal } from '@/helpers/hash.helper';
-import { dotted } from '@/helpers/text.helper';
 import { formatMoment } from '@/helpers/time.helper';
-import { formatFix } from '@/helpers/units.helper';
 import type { Moment } from '@/interfaces';
+import { describeFix } from '@/jobs';
 import { useSettings } from '@/profile/ui';
 import type { Fix } from '@/storage';
 
@@ -32,7 +31,6 @@ interface Props {
 export const SealFacts = ({ of: { lockedAt, waiver, absence }, seal }: Props) => {
   const { dateOrder, lengthUnit } = useSettings();
   const fix = (absence ?? waiver)?.fix ?? null;
-  const place = dotted(formatFix(fix, lengthUnit), fix?.mocked && 'simulated location');
   return (
     <View className="gap-3">
       {!!lockedAt && (
@@ -42,7 +40,7 @@ export const SealFacts = ({ of: { lockedAt, waiver, absence }, seal }: Props) =>
           value={formatMoment(lockedAt, dateOrder)}
         />
       )}
-      <Fact icon="crosshairs-gps" name="Coordinates" value={place} />
+      <Fact icon="crosshairs-gps" name="Coordinates" value={describeFix(fix, lengthUnit)} />
       {seal && (
         <Fact icon="shield-lock-outline" name="Record seal" value={shortSeal(seal.sha256)} />
       )}
