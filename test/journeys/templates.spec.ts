@@ -77,7 +77,7 @@ test('"New job" offers the standard waiver when the templates are unreadable', a
   await filesOf(page).makeFolder('data.1/templates');
   await filesOf(page).writeText('data.1/templates/templates.1.json', '{');
   await openApp(page);
-  await getButton(page, 'New job').click();
+  await getButton(page, 'New job').first().click();
   await getButton(page, 'Use the standard waiver').click();
   await getButton(page, 'Start over').click();
   await expect(page.getByRole('textbox', { name: 'Customer name' })).toBeVisible();
