@@ -43,6 +43,10 @@ test('fixes, bearings, sizes and seals', () => {
   expect(shortSeal('7c1e94ab03f6d258e1b07c4a')).toBe('7C1E 94AB 03F6 D258');
 });
 
+test('a size under 500 bytes is not rounded to zero', () => {
+  expect(formatBytes(200)).toBe('1 kB');
+});
+
 test('texts compare without case, accents or stray spaces', () => {
   expect(fold(' cracked \u00a0GLASS')).toBe(fold('Cracked glass'));
   expect(fold('Nguyễn Erdős Søren Łódź')).toBe('nguyen erdos soren lodz');

@@ -180,6 +180,6 @@ test('"Still needed" scrolls to the first unfinished step', async ({ page }) => 
   await getButton(page, 'Customer absent').scrollIntoViewIfNeeded();
   await expect(clauseCard(page, 'Failing coatings')).not.toBeInViewport();
 
-  await getButton(page, 'Still needed: 7 initials, confirm the photos, name, signature').click();
+  await getButton(page, 'Still needed: 7 initials, photo review, name, signature').click();
   await expect(clauseCard(page, 'Failing coatings')).toBeInViewport({ ratio: 1 });
 });

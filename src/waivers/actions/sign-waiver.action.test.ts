@@ -71,7 +71,7 @@ test('the seal is the SHA-256 of a readable text that holds the whole record', a
 
 test.each([
   ['1 initial', () => saveInitials(workspace, { jobId, clauseKey: 'plants', ink: null })],
-  ['confirm the photos', () => confirmPhotos(workspace, { jobId, seen: false })],
+  ['photo review', () => confirmPhotos(workspace, { jobId, seen: false })],
   ['name', () => saveSignerName(workspace, { jobId, signerName: '  ' })],
   ['signature', () => saveSignature(workspace, { jobId, ink: null })],
 ])('signing is refused while it still needs: %s', async (needed, undo) => {
@@ -130,7 +130,7 @@ test('a photo’s pending fix is sealed, and its stamp may finish after the lock
 });
 
 test.each([
-  ['a pin is placed', pin, 'Still needed: confirm the photos, signature'],
+  ['a pin is placed', pin, 'Still needed: photo review, signature'],
   [
     'the name changes',
     () => saveSignerName(workspace, { jobId, signerName: 'Other' }),

@@ -74,12 +74,12 @@ export const signingProgress = (waiver: Waiver): number => {
   return done / (waiver.clauses.length + rest.length);
 };
 
-/** `Still needed: 4 initials, confirm the photos, name, signature`, or null when it can be signed. */
+/** `Still needed: 4 initials, photo review, name, signature`, or null when it can be signed. */
 export const stillNeeded = (waiver: Waiver): string | null => {
   const left = clausesLeft(waiver).length;
   const needed = [
     left > 0 && countOf(left, 'initial'),
-    !waiver.photosSeen && 'confirm the photos',
+    !waiver.photosSeen && 'photo review',
     !waiver.signerName && 'name',
     !waiver.signature && 'signature',
   ].filter(Boolean);

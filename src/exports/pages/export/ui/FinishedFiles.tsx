@@ -9,8 +9,6 @@ import type { ExportedFile } from '../../../interfaces/export-run.interface';
 import { OUTPUT_ICONS } from './output-icons';
 
 const PAGE_SIZE = 12;
-/** `formatBytes` would round a small pins.csv down to "0 kB". */
-const MIN_DISPLAYED_BYTES = 1000;
 
 const isImage = (file: ExportedFile) => file.output === 'pairImages';
 
@@ -31,7 +29,7 @@ export const FinishedFiles = ({ files }: { files: ExportedFile[] }) => {
           aria-label={file.title}
           icon={isNarrow ? undefined : OUTPUT_ICONS[file.output]}
           title={file.title}
-          subtitle={dotted(formatBytes(Math.max(file.bytes, MIN_DISPLAYED_BYTES)), file.watermark)}
+          subtitle={dotted(formatBytes(file.bytes), file.watermark)}
           trailing={
             <View className="flex-row gap-2">
               <IconButton
