@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, processColor, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Platform,
+  processColor,
+  StyleSheet,
+} from 'react-native';
 import { toast } from '@/components';
 import palette from '@/constants/palette.json';
 import { PAGES, TAB_PAGES } from '@/navigation/pages';
@@ -120,6 +126,19 @@ test('a dialog hides the sheet below it from screen readers', async () => {
   // An unanswered dialog would reopen in the next test.
   await pressButton('Keep editing');
   expect(reasonField).toBeNull();
+});
+
+test('a field error is announced to screen readers', async () => {
+  renderApp({ root: install.root });
+  await waitForContent('Dogwood residence');
+  await pressButton('New job');
+  await pressButton('Start walk-around');
+
+  const expectedMessage = 'Enter the site address.';
+  await waitForContent(expectedMessage);
+  await waitForElement(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(expectedMessage)
+  );
 });
 
 // On iOS the toast moves with the native animation driver, which Jest does not run.

@@ -1,18 +1,24 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme/Theme';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export const FieldError = ({ message }: { message?: string }) =>
-  !!message && (
+export const FieldError = ({ message }: { message?: string }) => {
+  // VoiceOver and TalkBack do not announce a view for its `alert` role.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
     <View role="alert" className="flex-row gap-1">
       <Icon name="alert-circle-outline" size={17} tone="danger" />
       <Text variant="caption" tone="danger" className="flex-1">
@@ -20,6 +26,7 @@ export const FieldError = ({ message }: { message?: string }) =>
       </Text>
     </View>
   );
+};
 
 interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
