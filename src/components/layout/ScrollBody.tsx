@@ -14,7 +14,7 @@ export const ScrollBody = ({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
   useImperativeHandle(ref, () => ({ scrollTo: to => scroll.current?.scrollTo(to) }), []);
 
   useEffect(() => {
-    const reveal = () => {
+    const revealFocusedInput = () => {
       const scrollView = scroll.current?.getNativeScrollRef();
       const input = TextInput.State.currentlyFocusedInput();
       // Pages lower in the stack, and the page behind a sheet, receive the same keyboard event.
@@ -26,7 +26,9 @@ export const ScrollBody = ({ ref, ...props }: ScrollViewProps & { ref?: Ref<Scro
         })
       );
     };
-    const listener = Keyboard.addListener('keyboardDidShow', () => setTimeout(reveal, SETTLE_MS));
+    const listener = Keyboard.addListener('keyboardDidShow', () =>
+      setTimeout(revealFocusedInput, SETTLE_MS)
+    );
     return () => listener.remove();
   }, []);
 

@@ -10,7 +10,7 @@ import {
   painted,
   placeOp,
   rotateOp,
-  scoped,
+  isolateGraphicsState,
   svgOutline,
 } from './operators';
 import type { PdfDocument, PdfPage } from './pdf.interface';
@@ -23,7 +23,7 @@ const addPage = (draft: Draft, typesetter: Typesetter, outlines: Map<string, str
   // A PDF's y runs upward from the bottom edge; the first operator turns that over.
   const content = [op('cm', 1, 0, 0, -1, 0, PAGE.height)];
   const record: DraftPage = { content, resources: new Map(), links: [] };
-  const add = (operators: string) => void content.push(scoped(operators));
+  const add = (operators: string) => void content.push(isolateGraphicsState(operators));
   let opacity = 1;
 
   const page: PdfPage = {

@@ -3,7 +3,7 @@ import printFonts from '@/assets/print-fonts.json';
 import palette from '@/constants/palette.json';
 import { removeDirectionMark, toVisualOrder } from './bidi';
 import type { Draft, DraftPage } from './draft';
-import { colorOp, op, placeOp, scoped } from './operators';
+import { formatColorOperator, op, placeOp, isolateGraphicsState } from './operators';
 import type { PdfPage, TextStyle } from './pdf.interface';
 import { advanceOf, runsOf } from './typeface';
 import { lineHeightOf, type Typesetter } from './typesetter';
@@ -41,7 +41,10 @@ export const textDrawer = (
       op('Tz', (100 * width) / (natural * style.size)) +
       letters(toVisualOrder(text), { ...style, letterSpacing: 0 }, x);
     const actualText = PDFHexString.fromText(plainText).toString();
-    return scoped(picture) + scoped(`/Span << /ActualText ${actualText} >> BDC\n${unseen}EMC\n`);
+    return (
+      isolateGraphicsState(picture) +
+      isolateGraphicsState(`/Span << /ActualText ${actualText} >> BDC\n${unseen}EMC\n`)
+    );
   };
 
   return (text, style) => {
@@ -58,13 +61,13 @@ export const textDrawer = (
       const baseline = style.y + lineHeight * (index + 0.5) + capHeight / 2;
 
       let content = op('cm', squeeze, 0, 0, 1, left, baseline);
-      content += colorOp('rg', getTextColor(style));
+      content += formatColorOperator('rg', getTextColor(style));
       let x = 0;
       for (const run of runsOf(line)) {
         content += (run.fromDevice ? masked : letters)(run.text, style, x);
         x += typesetter.widthOf(run.text, style);
       }
-      page.content.push(scoped(content));
+      page.content.push(isolateGraphicsState(content));
     });
     return size;
   };

@@ -23,7 +23,7 @@ export const parseHexColor = (color: string): number[] =>
 /** Cached, since a report sets the same few palette colors thousands of times. */
 const operandsByColor: Record<string, string> = {};
 
-export const colorOp = (name: 'rg' | 'RG', color: string): string => {
+export const formatColorOperator = (name: 'rg' | 'RG', color: string): string => {
   operandsByColor[color] ??= op('', ...parseHexColor(color).map(channel => channel / 255)).trim();
   return `${operandsByColor[color]} ${name}\n`;
 };
@@ -80,13 +80,20 @@ export const svgOutline = (svgPath: string): string => {
 };
 
 export const painted = (outline: string, { fill, stroke, lineWidth = 1 }: Paint): string => {
-  const filling = fill ? colorOp('rg', fill) : '';
+  const filling = fill ? formatColorOperator('rg', fill) : '';
   if (!stroke) return filling + outline + op(fill ? 'f' : 'n');
-  return filling + colorOp('RG', stroke) + op('w', lineWidth) + outline + op(fill ? 'B' : 'S');
+  return (
+    filling +
+    formatColorOperator('RG', stroke) +
+    op('w', lineWidth) +
+    outline +
+    op(fill ? 'B' : 'S')
+  );
 };
 
 /**
  * Saves and restores the graphics state around `operators`. `join` returns a flat string, where
  * concatenation would retain every fragment in a rope until the page is written.
  */
-export const scoped = (operators: string): string => ['q\n', operators, 'Q\n'].join('');
+export const isolateGraphicsState = (operators: string): string =>
+  ['q\n', operators, 'Q\n'].join('');
