@@ -28,12 +28,7 @@ export { deletePhoto } from './actions/delete-photo.action';
 export { makeOverview } from './actions/make-overview.action';
 export { renderPair } from './actions/render-pair.action';
 export { settleFixes } from './actions/settle-fixes.action';
-export {
-  finishStamps,
-  pauseStamping,
-  resumeStamping,
-  stampPhoto,
-} from './actions/stamp-photos.action';
+export { finishStamps, pauseStamping, resumeStamping } from './actions/stamp-photos.action';
 export { takePhoto } from './actions/take-photo.action';
 export { pairsOf } from './helpers/pair.helper';
 export { fixAt } from './store/location.store';

@@ -2,15 +2,15 @@ import { vars } from 'nativewind';
 import { createContext, useContext, type PropsWithChildren } from 'react';
 import { useColorScheme, View } from 'react-native';
 import palette from '@/constants/palette.json';
+import { parseHexColor } from '@/helpers/color.helper';
 import type { Settings } from '@/storage';
-
-const channels = (hex: string) =>
-  [1, 3, 5].map(at => parseInt(hex.slice(at, at + 2), 16)).join(' ');
 
 const themeOf = (colors: typeof palette.light) => ({
   colors: { ...palette.fixed, ...colors },
   variables: vars(
-    Object.fromEntries(Object.entries(colors).map(([name, hex]) => [`--${name}`, channels(hex)]))
+    Object.fromEntries(
+      Object.entries(colors).map(([name, hex]) => [`--${name}`, parseHexColor(hex).join(' ')])
+    )
   ),
 });
 

@@ -1,6 +1,6 @@
 import { hasPlan, WATERMARK } from '@/billing';
 import { stampFile } from '@/graphics';
-import { bandText, jobFile, pairsOf, readJob, stampPhoto } from '@/jobs';
+import { bandText, finishStamps, jobFile, pairsOf } from '@/jobs';
 import { settingsOf } from '@/profile';
 import { isStorageFull, type Job, type Workspace } from '@/storage';
 import { stopIfCanceled, unlessCanceled } from '../helpers/steps.helper';
@@ -19,17 +19,8 @@ const rethrowIfStorageFull = async ({ services }: Workspace, error: unknown): Pr
 };
 
 /** Waits for an attempt at each missing stamp. A photo whose attempt fails keeps `stamp: null`. */
-export const attemptStamps = async (workspace: Workspace, jobId: string): Promise<Job> => {
-  const unstampedPhotos = (await readJob(workspace, jobId)).photos.filter(photo => !photo.stamp);
-  await Promise.all(
-    unstampedPhotos.map(photo =>
-      stampPhoto(workspace, jobId, photo).catch((error: unknown) =>
-        rethrowIfStorageFull(workspace, error)
-      )
-    )
-  );
-  return readJob(workspace, jobId);
-};
+export const attemptStamps = (workspace: Workspace, jobId: string): Promise<Job> =>
+  finishStamps(workspace, jobId, error => rethrowIfStorageFull(workspace, error));
 
 /** A damaged copy must not keep a sound original out of a report. The job's files stay as found. */
 const copyToShow = async (

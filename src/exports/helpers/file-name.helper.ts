@@ -1,4 +1,5 @@
 import { slugify } from 'transliteration';
+import { UNSIGNED_SUFFIX } from '@/constants/file-names';
 import { dayOf, formatTime } from '@/helpers/time.helper';
 import type { Moment } from '@/interfaces';
 import type { ConditionRecord } from '@/storage';
@@ -12,8 +13,6 @@ const toAsciiSlug = (text: string): string =>
   slugify(text, { lowercase: false, allowedChars: 'a-zA-Z0-9' })
     .slice(0, MAX_SLUG_LENGTH)
     .replace(/-$/, '');
-
-const UNSIGNED_SUFFIX = '_not-signed';
 
 /** `2027-04-14_091244`, in the local time of `moment`. */
 const formatTimestamp = (moment: Moment): string =>

@@ -1,4 +1,5 @@
 import { hasPlan, WATERMARK } from '@/billing';
+import { UNSIGNED_SUFFIX } from '@/constants/file-names';
 import { Refusal } from '@/helpers/errors.helper';
 import { sha256OfText } from '@/helpers/hash.helper';
 import { readProfile, settingsOf } from '@/profile';
@@ -28,7 +29,7 @@ export const renderPair = async (
   };
   // The name changes with all that shows in the image. It tells no address: pairs are posted.
   const version = sha256OfText(JSON.stringify([afterShot.id, look])).slice(0, 8);
-  const suffix = job.absence ? '_not-signed' : '';
+  const suffix = job.absence ? UNSIGNED_SUFFIX : '';
   const name = `${fileWordOf(job, afterShot)}-before-after-${version}${suffix}.jpg`;
   const path = `${photoCacheFolder(jobId, afterShot.id)}/${name}`;
   if (await files.exists(path)) return path;

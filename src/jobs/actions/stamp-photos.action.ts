@@ -14,11 +14,18 @@ export const stampPhoto = async (workspace: Workspace, jobId: string, photo: Pho
 
 /**
  * Waits for a job's stamps, trying again those that failed. Only a photo whose original is missing,
- * altered or unreadable comes back without one; any other failure, such as a full disk, rejects.
+ * altered or unreadable comes back without one. Any other failure, such as a full disk, rejects
+ * unless `onPhotoError` handles it.
  */
-export const finishStamps = async (workspace: Workspace, jobId: string): Promise<Job> => {
+export const finishStamps = async (
+  workspace: Workspace,
+  jobId: string,
+  onPhotoError?: (error: unknown) => Promise<unknown>
+): Promise<Job> => {
   const unstamped = (await readJob(workspace, jobId)).photos.filter(photo => !photo.stamp);
-  await Promise.all(unstamped.map(photo => stampPhoto(workspace, jobId, photo)));
+  await Promise.all(
+    unstamped.map(photo => stampPhoto(workspace, jobId, photo).catch(onPhotoError))
+  );
   return readJob(workspace, jobId);
 };
 

@@ -2,6 +2,7 @@
 // drawing calls make, is what makes long documents slow on Hermes.
 import { drawSvgPath, grayscale } from '@cantoo/pdf-lib';
 import type { Box } from '@/helpers/box.helper';
+import { parseHexColor } from '@/helpers/color.helper';
 import type { Effects, Paint } from './pdf.interface';
 
 /** How far from a corner's tip, as a share of its radius, the curve's handles stand. */
@@ -16,9 +17,6 @@ export const op = (name: string, ...values: number[]): string => {
   }
   return `${text}${name}\n`;
 };
-
-export const parseHexColor = (color: string): number[] =>
-  [1, 3, 5].map(offset => parseInt(color.slice(offset, offset + 2), 16));
 
 /** Cached, since a report sets the same few palette colors thousands of times. */
 const operandsByColor: Record<string, string> = {};

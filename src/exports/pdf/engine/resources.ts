@@ -1,10 +1,10 @@
 import type { PDFRef } from '@cantoo/pdf-lib';
+import { parseHexColor } from '@/helpers/color.helper';
 import type { Mask } from './device-text';
 import type { Draft, DraftPage, Resource } from './draft';
 import { embedFont } from './embed-font';
 import { createImageEntries } from './embed-images';
 import type { ObjectWriter } from './object-writer';
-import { parseHexColor } from './operators';
 
 const SECTIONS = { font: 'Font', image: 'XObject', run: 'XObject', opacity: 'ExtGState' };
 

@@ -1,5 +1,5 @@
 import { useState, type ComponentProps } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import {
   Button,
   Chip,
@@ -61,23 +61,21 @@ export const TypePicker = ({ crop, currentId, onPick, onClose }: Props) => {
           onPress={() => setAdding(true)}
         />
       }>
-      <View className="gap-2.5">
-        {listed.map(type => (
-          <Row
-            key={type.id}
-            title={type.label}
-            leading={<IconTile name={iconOfType(type.id)} size={36} />}
-            trailing={
-              type.id === currentId ? (
-                <Chip label="Current" tone="success" icon="check" />
-              ) : (
-                type.hidden && <Chip label="Hidden" />
-              )
-            }
-            onPress={() => onPick(type)}
-          />
-        ))}
-      </View>
+      {listed.map(type => (
+        <Row
+          key={type.id}
+          title={type.label}
+          leading={<IconTile name={iconOfType(type.id)} size={36} />}
+          trailing={
+            type.id === currentId ? (
+              <Chip label="Current" tone="success" icon="check" />
+            ) : (
+              type.hidden && <Chip label="Hidden" />
+            )
+          }
+          onPress={() => onPick(type)}
+        />
+      ))}
       {!types.data && <Waiting query={types} />}
       {types.data && listed.length === 0 && (
         <Placeholder
