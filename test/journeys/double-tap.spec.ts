@@ -4,6 +4,7 @@ import { skipStops, startJob } from './steps/jobs';
 import { photoOf } from './steps/pins';
 import { openSetting, setUpBusiness } from './steps/profile';
 import { getButton } from './steps/waiver';
+import { tapWithClockPaused } from './support/clock';
 import { expect, setStandIns, test } from './support/fixtures';
 
 /**
@@ -12,19 +13,7 @@ import { expect, setStandIns, test } from './support/fixtures';
  */
 const tapTwice = async (control: Locator, replacement: Locator) => {
   const page = control.page();
-  await control.hover();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  await page.mouse.down();
-  await page.mouse.up();
-  await expect
-    .poll(
-      async () => {
-        await page.clock.runFor(1);
-        return replacement.isVisible();
-      },
-      { intervals: [100] }
-    )
-    .toBe(true);
+  await tapWithClockPaused(control, replacement);
   await page.mouse.down();
   await page.mouse.up();
   await page.clock.resume();

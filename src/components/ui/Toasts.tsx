@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from '../common/Button';
@@ -31,9 +31,16 @@ export const toast = (kind: Content['kind'], message: string, action?: Content['
   });
 };
 
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden', pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+});
+
 const ToastCard = ({ kind, message, action }: Content) => (
   <View
     role={kind === 'success' ? 'status' : 'alert'}
+    // With a button, the card absorbs a near miss that would press the control beneath it.
+    style={!action && styles.untouchable}
     className="min-h-14 w-[92%] max-w-[480px] flex-row items-center gap-3 rounded-xl border border-white/25 bg-header px-3 py-2">
     <Icon name={KINDS[kind].icon} tone={KINDS[kind].tone} />
     <Text variant="label" tone="white" className="flex-1">
@@ -70,13 +77,23 @@ const useKeyboardHeight = () => {
   return height;
 };
 
-export const ToastHost = () => (
-  <Toast
-    type="app"
-    config={config}
-    position="bottom"
-    // The swipe handler takes any touch that moves 2 points, so a gloved press would miss Undo.
-    swipeable={false}
-    bottomOffset={useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_FOOTER}
-  />
-);
+/**
+ * The toast slides in from below its parent. The parent ends above the footer and clips, so that
+ * the toast cannot cross the main button and take its tap.
+ */
+export const ToastHost = () => {
+  const bottom = useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_FOOTER;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.clip, { bottom }]}>
+      <Toast
+        type="app"
+        config={config}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+        // The swipe handler takes any touch that moves 2 points, so a gloved press would miss Undo.
+        swipeable={false}
+      />
+    </View>
+  );
+};
