@@ -43,8 +43,9 @@ const recordedFiles = (job: Job): NamedFile[] => {
 
 const isSealWhole = (workspace: Workspace, job: Job) =>
   readRecord(workspace, job).then(
-    ({ seal, ink }) =>
+    ({ seal, jobDiffersFromSeal, ink }) =>
       seal?.intact &&
+      !jobDiffersFromSeal &&
       [ink.customer, ink.contractor, ...Object.values(ink.initials)].every(
         one => one?.intact ?? true
       ),

@@ -162,6 +162,30 @@ test('an edited sealed text is marked altered and fails sha256sum -c', async () 
   expect(runChecksumCommand(zip.entries).stdout).toContain('record.json: FAILED');
 });
 
+describe('a job document edited outside its sealed text', () => {
+  let zip;
+  beforeAll(async () => {
+    // Inside the sealed text the quotes are escaped, so only the job's own pin matches.
+    const fixture = await editJobDocument(await setUpSignedJob(), '"note":"Lower', '"note":"Upper');
+    zip = await exportZip(fixture);
+  });
+
+  test('keeps record.json ok in the manifest, as sha256sum -c finds it', () => {
+    expect(zip.getManifestEntry('record.json').status).toBe('ok');
+    expect(runChecksumCommand(zip.entries).stdout).toContain('record.json: OK');
+  });
+
+  test('reports the difference as its only problem', () => {
+    expect(zip.manifest.problems).toEqual([
+      'The job on the phone differs from its sealed record. Exports follow the sealed record.',
+    ]);
+  });
+
+  test('exports the sealed note', () => {
+    expect(Buffer.from(zip.entries['pins.csv']).toString()).toContain('Lower pane');
+  });
+});
+
 test('an unlocked job has no record.json and no seal', async () => {
   const zip = await exportZip(await setUpExportJob());
   expect(Object.keys(zip.entries)).not.toContain('record.json');

@@ -4,6 +4,8 @@ import type { CheckedEvidence } from '../interfaces/export-source.interface';
 import { listClockProblems } from './clock.helper';
 
 const FAULTS = { altered: 'has been altered', missing: 'is missing' };
+const JOB_DIFFERS_FROM_SEAL =
+  'The job on the phone differs from its sealed record. Exports follow the sealed record.';
 
 const problemOf = (thing: string, status: FileStatus = 'ok'): string[] =>
   status === 'ok' ? [] : [`${thing} ${FAULTS[status]}.`];
@@ -22,6 +24,7 @@ export const problemsOf = (evidence: Omit<CheckedEvidence, 'problems'>): string[
   const photos = [...evidence.photos.values()];
   return [
     record.lockedAt ? problemOf('The sealed record', statusOfText(seal)) : [],
+    evidence.jobDiffersFromSeal ? [JOB_DIFFERS_FROM_SEAL] : [],
     ...photos.map(photo => problemOf(`${photo.title}: the original`, photo.originalStatus)),
     record.waiver ? problemOf('The customer’s signature', statusOfText(ink.customer)) : [],
     ...(record.waiver?.clauses ?? []).map(({ key, title }) =>

@@ -23,8 +23,10 @@ export interface CheckedInk {
 
 export interface CheckedRecord {
   record: ConditionRecord;
-  /** Null until the job is locked. Intact if its text matches both its hash and the job. */
+  /** Null until the job is locked. Intact if its text matches its hash. */
   seal: { sha256: string; intact: boolean } | null;
+  /** True if the seal is intact and the job document, which the screens show, contradicts it. */
+  jobDiffersFromSeal: boolean;
   /** Its path is for the file service. */
   logo: (Size & { path: string; status: FileStatus }) | null;
   /** Null where there is no ink. If the record has a hash for it, the ink has gone missing. */
@@ -76,6 +78,7 @@ export const readRecord = async (workspace: Workspace, job: Job): Promise<Checke
   const business = sealedBusinessOf(job) ?? (await readProfile(workspace));
   const sealed = seal && parseSealed(seal.text);
   const record = sealed ?? buildRecord(job, business);
+  const isSealIntact = !!sealed && sha256OfText(seal.text) === seal.sha256;
 
   const checkLogo = async ({ sha256, ...logo }: NonNullable<typeof business.logo>) => {
     const path = job.lockedAt
@@ -86,11 +89,8 @@ export const readRecord = async (workspace: Workspace, job: Job): Promise<Checke
 
   return {
     record,
-    seal: seal && {
-      sha256: seal.sha256,
-      intact:
-        !!sealed && sha256OfText(seal.text) === seal.sha256 && matchesJob(sealed, job, business),
-    },
+    seal: seal && { sha256: seal.sha256, intact: isSealIntact },
+    jobDiffersFromSeal: isSealIntact && !matchesJob(record, job, business),
     logo: record.business.logo && (await checkLogo(record.business.logo)),
     ink: {
       customer: checkInk(waiver?.signature, record.waiver?.signatureSha256),

@@ -17,7 +17,8 @@ const STATUS_ICONS = {
   altered: { name: 'shield-alert', tone: 'danger' },
 } as const;
 
-const isRecordIntact = ({ record, seal, ink }: CheckedRecord) =>
+const isRecordIntact = ({ record, seal, jobDiffersFromSeal, ink }: CheckedRecord) =>
+  !jobDiffersFromSeal &&
   [
     seal,
     ...(record.waiver ? [ink.customer] : []),
