@@ -2,6 +2,7 @@ import { markNoAccess } from '@/jobs';
 import { changeSettings } from '@/profile';
 import { signWaiver } from '@/waivers';
 import { addJob, setUpApp } from '../../../test/support/app';
+import { addChemical } from '../../../test/support/chemicals';
 import { exportPdf } from '../../../test/support/pdf-export';
 import {
   addAfterPhoto,
@@ -60,6 +61,16 @@ describe('the title', () => {
     await signJob(app, job.id);
     expect(await readFirstPage(writeWaiverPdf)).toContain('· Locked 04/05/2027 ·');
   });
+});
+
+test('chemical entries from two time zones are in the order of their printed dates', async () => {
+  await addPhoto(app, job);
+  app.services.clock.set('2027-04-06T00:10:00.000-04:00');
+  await addChemical(app, job.id, { product: 'Oxalic acid' });
+  app.services.clock.set('2027-04-05T23:30:00.000-05:00');
+  await addChemical(app, job.id, { product: 'Degreaser' });
+  const { text } = await exportPdf(app, job, writeReportPdf);
+  expect(text).toMatch(/Degreaser.*Oxalic acid/s);
 });
 
 describe('after the date order changes', () => {

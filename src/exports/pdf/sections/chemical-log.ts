@@ -7,7 +7,7 @@ import {
   strengthPct,
 } from '@/chemicals';
 import { dotted } from '@/helpers/text.helper';
-import { formatDate, millisOf } from '@/helpers/time.helper';
+import { formatDate } from '@/helpers/time.helper';
 import type { ChemicalEntry, Settings } from '@/storage';
 import { createText } from '../layout/blocks';
 import { createSection } from '../layout/components';
@@ -47,7 +47,7 @@ const createEntryCells = (entry: ChemicalEntry, settings: Settings): Cell[] => [
 ];
 
 export const createChemicalSection = ({ document, source }: LayoutContext): Section => {
-  const entries = [...source.job.chemicals].sort((a, b) => millisOf(a.at) - millisOf(b.at));
+  const entries = source.job.chemicals;
   if (entries.length === 0) {
     const message = createText(document, 'No chemicals were logged for this job.', TEXT.caption);
     return createSection(document, TITLE, [message]);
