@@ -18,6 +18,7 @@ const DEVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/geolocation',
   '@react-native-voice/voice',
+  '@sayem314/react-native-keep-awake',
   '@shopify/react-native-skia',
   'react-native-blob-util',
   'react-native-compass-heading',

@@ -20,6 +20,8 @@ controls.subscribe((now, before) => {
 export const system: SystemService = {
   appVersion: version,
   onForeground: foreground.on,
+  // A computer keeps running with its display off.
+  setKeepAwake: () => undefined,
   /** Plays a user who allows everything there and comes back. */
   openSettings: async () => {
     controls.setState({ camera: 'granted', location: 'granted', speech: 'granted' });

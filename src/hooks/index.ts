@@ -1,4 +1,5 @@
 export { useAction } from './useAction';
+export { useKeepAwake } from './useKeepAwake';
 export { useLayout } from './useLayout';
 export { OpenItemContext, useOpenItem, useOpenPages, useStack } from './useStack';
 export { useWorkspace, WorkspaceContext } from './useWorkspace';

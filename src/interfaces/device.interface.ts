@@ -32,4 +32,6 @@ export interface SystemService {
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
   onForeground(listener: () => void): Unsubscribe;
+  /** While enabled, the screen does not lock after its idle timeout. */
+  setKeepAwake(isEnabled: boolean): void;
 }

@@ -7,6 +7,7 @@ export const createSystem = () => {
     appVersion: '1.0.0',
     openSettings: async () => void (settingsOpened += 1),
     onForeground: foreground.on,
+    setKeepAwake: () => undefined,
     /** The user comes back to the app. */
     foreground: () => foreground.emit(),
     timesSettingsOpened: () => settingsOpened,

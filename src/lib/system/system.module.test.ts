@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { system } from './system.module';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() } }));
 jest.mock('react-native-device-info', () => ({ getVersion: () => '1.0.0' }));
 

@@ -1,3 +1,4 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AppState, Linking } from 'react-native';
 import { getVersion } from 'react-native-device-info';
 import type { SystemService } from '@/interfaces';
@@ -11,4 +12,5 @@ export const system: SystemService = {
     });
     return () => subscription.remove();
   },
+  setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
 };

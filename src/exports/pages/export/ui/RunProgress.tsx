@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button, Progress } from '@/components';
+import { useKeepAwake } from '@/hooks';
 import type { ExportProgress } from '../../../interfaces/export-run.interface';
 
 interface Props {
@@ -9,6 +10,7 @@ interface Props {
 
 export const RunProgress = ({ progress, onCancel }: Props) => {
   const [isCanceling, setCanceling] = useState(false);
+  useKeepAwake();
 
   return (
     <>
