@@ -1,6 +1,6 @@
 import type { IconName, TabsProps } from '@/components';
-import { useStack } from '@/hooks';
-import type { TabName } from '@/interfaces';
+import { clearTabInput, useStack } from '@/hooks';
+import type { Destination, TabName } from '@/interfaces';
 
 interface Tab {
   icon: IconName;
@@ -31,16 +31,20 @@ export const isTab = (name: string | undefined): name is TabName => !!name && na
 /** What the tab bar and the rail show and do. */
 export const useTabs = (current: TabName): TabsProps => {
   const stack = useStack();
+  const resetStack = (...routes: Destination[]) => {
+    clearTabInput();
+    stack.reset({ index: routes.length - 1, routes });
+  };
   return {
     tabs: TAB_NAMES.map(name => ({
       label: name,
       icon: TABS[name].icon,
       selected: name === current,
-      onPress: () => stack.reset({ routes: [{ name }] }),
+      onPress: () => resetStack({ name }),
     })),
     action: {
       label: 'New job',
-      onPress: () => stack.reset({ index: 1, routes: [{ name: 'Jobs' }, { name: 'NewJob' }] }),
+      onPress: () => resetStack({ name: 'Jobs' }, { name: 'NewJob' }),
     },
   };
 };

@@ -140,3 +140,23 @@ test('a wide screen keeps the list beside the open job', async ({ page }) => {
   await getCard(page, 'Alder residence').click();
   await expect(stopCard(page, 'Gutters')).toBeVisible();
 });
+
+test('a search survives a tablet rotation', async ({ page }) => {
+  await startJob(page);
+  await backToJobs(page);
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await getField(page, 'Search customer or address').fill('alder');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.getByText('No job open').waitFor();
+  await expect(getField(page, 'Search customer or address')).toHaveValue('alder');
+});
+
+test('an earlier search does not hide a new job on a wide screen', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await startJob(page);
+  await getField(page, 'Search customer or address').fill('residence');
+
+  await startJob(page, { customer: 'Corner Bakery' });
+  await expect(getCard(page, 'Corner Bakery')).toBeVisible();
+});

@@ -82,3 +82,13 @@ test('"New job" offers the standard waiver when the templates are unreadable', a
   await getButton(page, 'Start over').click();
   await expect(page.getByRole('textbox', { name: 'Customer name' })).toBeVisible();
 });
+
+test('a new template’s name survives a tablet rotation', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await getButton(page, 'New template').click();
+  await fillField(page, 'Template name', 'Roofs');
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.getByText('No template open').waitFor();
+  await expect(page.getByRole('textbox', { name: 'Template name' })).toHaveValue('Roofs');
+});

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { BackupReminder } from '@/backup/ui';
 import {
@@ -11,35 +11,40 @@ import {
   Waiting,
 } from '@/components';
 import { countOf } from '@/helpers/text.helper';
-import { useOpenPages } from '@/hooks';
+import { useOpenPages, useTabInput } from '@/hooks';
 import { searchJobs } from '../../helpers/search.helper';
 import { useJobList } from '../../hooks/useJobList';
 import { JobList } from './ui/JobList';
 
 const TAB = { title: 'Jobs', icon: 'clipboard-text-outline' } as const;
 
+const setSearch = (jobSearch: string) => useTabInput.setState({ jobSearch });
+
 const NoJobs = () => {
   const openPages = useOpenPages();
+  const openNewJob = () => {
+    // A search left from before the last job was deleted would hide the new one.
+    setSearch('');
+    openPages({ name: 'NewJob' });
+  };
   return (
     <Placeholder
       icon="home-search-outline"
       title="No jobs yet"
       message="Walk the property, pin what is already damaged, and get it signed before you wash.">
-      <Button title="New job" icon="plus" onPress={() => openPages({ name: 'NewJob' })} />
+      <Button title="New job" icon="plus" onPress={openNewJob} />
     </Placeholder>
   );
 };
 
 export const JobsPage = () => {
   const { jobs, load } = useJobList();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
+  const search = useTabInput(input => input.jobSearch);
+  const query = useDeferredValue(search);
   const found = useMemo(() => searchJobs(jobs, query), [jobs, query]);
   const total = countOf(jobs.length, 'job');
 
   if (jobs.length === 0) {
-    // Otherwise the search that found the last job to be deleted would hide the next one made.
-    if (typed) setTyped('');
     return <TabPage {...TAB}>{load.isSuccess ? <NoJobs /> : <Waiting query={load} />}</TabPage>;
   }
 
@@ -49,10 +54,10 @@ export const JobsPage = () => {
       <View className="gap-2.5 px-4 pb-2.5">
         <SearchField
           placeholder="Search customer or address"
-          value={typed}
-          onChangeText={setTyped}
+          value={search}
+          onChangeText={setSearch}
         />
-        {!typed && <BackupReminder />}
+        {!search && <BackupReminder />}
         {load.error && (
           <Banner tone="danger" title="Older jobs didn’t load" message={load.error.message}>
             <Button title="Try again" variant="quiet" size="sm" onPress={() => load.refetch()} />
@@ -68,7 +73,7 @@ export const JobsPage = () => {
             tone="muted"
             title="No matching jobs"
             message="Try part of the customer’s name or the street.">
-            <Button title="Show all jobs" variant="outline" onPress={() => setTyped('')} />
+            <Button title="Show all jobs" variant="outline" onPress={() => setSearch('')} />
           </Placeholder>
         </ScrollBody>
       )}

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { Button, Chip, Row, TabPage } from '@/components';
 import { countOf } from '@/helpers/text.helper';
-import { useOpenItem, useOpenPages } from '@/hooks';
+import { useOpenItem, useOpenPages, useTabInput } from '@/hooks';
 import { createTemplate } from '../../actions/edit-templates.action';
 import { LegalNotice } from '../../components/LegalNotice';
 import { WaitingForTemplates } from '../../components/WaitingForTemplates';
@@ -9,10 +8,12 @@ import { tallyClauses } from '../../helpers/template.helper';
 import { useTemplates } from '../../hooks/useTemplates';
 import { TemplateNameSheet } from './ui/TemplateNameSheet';
 
+const setNewName = (newTemplateName: string | null) => useTabInput.setState({ newTemplateName });
+
 export const TemplatesPage = () => {
   const query = useTemplates();
   const templates = query.data;
-  const [naming, setNaming] = useState(false);
+  const newName = useTabInput(input => input.newTemplateName);
   const openPages = useOpenPages();
   const openItem = useOpenItem();
   const open = (templateId: string) => openPages({ name: 'Template', params: { templateId } });
@@ -39,18 +40,20 @@ export const TemplatesPage = () => {
             title="New template"
             icon="plus"
             variant="outline"
-            onPress={() => setNaming(true)}
+            onPress={() => setNewName('')}
           />
           <LegalNotice />
-          {naming && (
+          {newName !== null && (
             <TemplateNameSheet
               title="New template"
               button="Create template"
               hint="It starts with the thirteen standard clauses."
+              draft={newName}
+              onDraftChange={setNewName}
               others={templates}
               save={(workspace, name) => createTemplate(workspace, { name })}
               onSaved={open}
-              onClose={() => setNaming(false)}
+              onClose={() => setNewName(null)}
             />
           )}
         </>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { askToDiscard, Button, FormField, Sheet } from '@/components';
 import { useAction } from '@/hooks';
 import type { Template, Workspace } from '@/storage';
@@ -10,6 +11,9 @@ interface Props<Result> {
   button: string;
   hint?: string;
   name?: string;
+  /** Unsaved text to show on mount, in place of `name`. */
+  draft?: string;
+  onDraftChange?: (draft: string) => void;
   /** The templates whose names are taken. */
   others: Template[];
   save: (workspace: Workspace, name: string) => Promise<Result>;
@@ -19,18 +23,23 @@ interface Props<Result> {
 
 export const TemplateNameSheet = <Result,>(props: Props<Result>) => {
   const { title, button, hint, name = '', others, save, onSaved, onClose } = props;
+  const { draft = name, onDraftChange } = props;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(templateNameSchema(others)),
-    defaultValues: { name },
+    defaultValues: { name: draft },
   });
-  const { isDirty, isSubmitting } = formState;
+  const typedName = useWatch({ control, name: 'name' });
+  useEffect(() => {
+    onDraftChange?.(typedName);
+  }, [onDraftChange, typedName]);
+  const isDirty = typedName !== name;
   const { mutate, isPending } = useAction(save, {
     onSuccess: result => {
       onClose();
       onSaved?.(result);
     },
   });
-  const busy = isSubmitting || isPending;
+  const busy = formState.isSubmitting || isPending;
   const submit = () => !busy && handleSubmit(typed => mutate(typed.name))();
 
   return (
