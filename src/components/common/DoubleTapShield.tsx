@@ -1,15 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
+import type { Point } from '@/interfaces';
 
 const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** How far the second tap of a double tap can land from the first, in points. */
 const DOUBLE_TAP_SLOP = 40;
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 const useShieldCenter = create<Point | null>(() => null);
 let lastTouch: Point | null = null;

@@ -1,7 +1,7 @@
 import { boxOf, type Box } from '@/helpers/box.helper';
-import type { Size } from '@/interfaces';
+import type { Point, Size } from '@/interfaces';
 import type { Spot } from './pin.helper';
-import { clamp, isNear, pointOf, type Point } from './zoom.helper';
+import { clamp, isNear, pointOf } from './zoom.helper';
 
 /** A marker's touch target: a square around its head. Its tip is half of this from the middle. */
 export const MARKER_SIZE = 48;

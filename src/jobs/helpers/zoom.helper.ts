@@ -1,12 +1,6 @@
 import { boxOf, fitInside, type Box } from '@/helpers/box.helper';
-import type { Size } from '@/interfaces';
+import type { Point, Size } from '@/interfaces';
 import type { Spot } from './pin.helper';
-
-/** A place in the frame, in points. */
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** An upright picture, in pixels, and the frame that shows it, in points. */
 export interface Stage {

@@ -1,12 +1,7 @@
 // Lengths are points, measured from the page's top left corner. Colors are '#RRGGBB'.
 import type { Weight } from '@/graphics';
 import type { Box } from '@/helpers/box.helper';
-import type { Ink, Size } from '@/interfaces';
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Ink, Point, Size } from '@/interfaces';
 
 export interface TextStyle {
   size: number;

@@ -1,5 +1,6 @@
+import type { Point } from '@/interfaces';
 import type { ExportSource } from '../../interfaces/export-source.interface';
-import type { PdfDocument, PdfPage, Point } from '../engine';
+import type { PdfDocument, PdfPage } from '../engine';
 
 /** Measured content that is never split across pages. Lengths are in points. */
 export interface Block {

@@ -1,8 +1,7 @@
 // Lengths are in the units of `MARKER_PATH`. `turn` is in radians, clockwise from upright.
 import { boxOf } from '@/helpers/box.helper';
-import type { Size } from '@/interfaces';
+import type { Point, Size } from '@/interfaces';
 import { MARKER_SIZE, markerAt, pointOf } from '@/jobs';
-import type { Point } from '../engine';
 
 const HEAD_DIAMETER = 30;
 const RING_COUNT = 4;

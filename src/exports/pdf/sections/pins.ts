@@ -1,7 +1,8 @@
 import type { Box } from '@/helpers/box.helper';
+import type { Point } from '@/interfaces';
 import { MARKER_PATH, MARKER_SIZE, pointOf, shownBox } from '@/jobs';
 import type { ExportPhoto } from '../../interfaces/export-source.interface';
-import type { PdfDocument, PdfPage, Point } from '../engine';
+import type { PdfDocument, PdfPage } from '../engine';
 import {
   addLeadingMargin,
   addMargin,

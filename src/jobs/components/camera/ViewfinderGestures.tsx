@@ -6,14 +6,10 @@ import {
   usePinchGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import type { Point } from '@/interfaces';
 
 const RING_SIZE = 72;
 const RING_DURATION_MS = 1200;
-
-interface Point {
-  x: number;
-  y: number;
-}
 
 interface Props {
   zoom: number;

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
+import type { Point } from '@/interfaces';
 import type { Photo } from '@/storage';
 import type { Spot } from '../../helpers/pin.helper';
-import { pointOf, shownBox, type Point } from '../../helpers/zoom.helper';
+import { pointOf, shownBox } from '../../helpers/zoom.helper';
 import { useJobFileUri } from '../../hooks/useJobFileUri';
 import { Picture } from './Picture';
 
