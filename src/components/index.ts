@@ -26,6 +26,6 @@ export { Menu } from './ui/Menu';
 export { OverlayHost } from './ui/Overlay';
 export { Placeholder, Waiting } from './ui/Placeholder';
 export { Sheet } from './ui/Sheet';
-export { toast, ToastHost } from './ui/Toasts';
+export { hideToast, toast, ToastHost } from './ui/Toasts';
 export { askToDiscard, useDiscardGuard } from './ui/useDiscardGuard';
 export { useSubmit } from './ui/useSubmit';

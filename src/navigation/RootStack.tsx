@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useState, type ComponentType } from 'react';
 import { View } from 'react-native';
-import { blockSecondTap, DialogHost, DoubleTapShield, OverlayHost, usePalette } from '@/components';
+import { blockSecondTap, DialogHost, OverlayHost, usePalette } from '@/components';
 import { useLayout } from '@/hooks';
 import type { Destination, Routes } from '@/interfaces';
 import { FULL_SCREEN_PAGES, PAGES, type PageName } from './pages';
@@ -55,19 +55,17 @@ export const RootStack = ({ first }: Props) => {
         blockSecondTap();
         setOpen((state?.routes ?? []) as Destination[]);
       }}>
-      <DoubleTapShield>
-        <OverlayHost>
-          <View className="flex-1 flex-row">
-            {isTablet && !isFullScreen && isTab(tab) && (
-              <SidePanes tab={tab} openItem={open[1] ?? null} />
-            )}
-            <View className="flex-1">
-              <Pages first={first} />
-            </View>
+      <OverlayHost>
+        <View className="flex-1 flex-row">
+          {isTablet && !isFullScreen && isTab(tab) && (
+            <SidePanes tab={tab} openItem={open[1] ?? null} />
+          )}
+          <View className="flex-1">
+            <Pages first={first} />
           </View>
-          <DialogHost />
-        </OverlayHost>
-      </DoubleTapShield>
+        </View>
+        <DialogHost />
+      </OverlayHost>
     </NavigationContainer>
   );
 };

@@ -1,4 +1,4 @@
-import { ErrorBoundary, Theme, ToastHost } from '@/components';
+import { DoubleTapShield, ErrorBoundary, Theme, ToastHost } from '@/components';
 import { RootStack } from '@/navigation/RootStack';
 import { useProfile, useSettings } from '@/profile/ui';
 
@@ -7,10 +7,12 @@ export const OpenApp = () => {
   const profile = useProfile();
   return (
     <Theme choice={useSettings().theme}>
-      <ErrorBoundary>
-        {profile.isFetched && <RootStack first={profile.data === null ? 'Welcome' : 'Jobs'} />}
-      </ErrorBoundary>
-      <ToastHost />
+      <DoubleTapShield>
+        <ErrorBoundary>
+          {profile.isFetched && <RootStack first={profile.data === null ? 'Welcome' : 'Jobs'} />}
+        </ErrorBoundary>
+        <ToastHost />
+      </DoubleTapShield>
     </Theme>
   );
 };

@@ -6,6 +6,7 @@ import { openSetting, setUpBusiness } from './steps/profile';
 import { recordAbsence } from './steps/waiver';
 import { filesOf } from './support/files';
 import { expect, openApp, setStandIns, test } from './support/fixtures';
+import { resumeTasks, stallTasks } from './support/long-task';
 
 const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
@@ -130,4 +131,18 @@ test('the reminder shows from a week after a lock until the next backup', async 
   await backToJobs(page);
   await expect(page.getByRole('button', { name: 'Alder residence' })).toBeVisible();
   await expect(reminder).toBeHidden();
+});
+
+test('a retried backup no longer says that it was canceled', async ({ page }) => {
+  await setUpBusiness(page);
+  await openSetting(page, 'Backup and restore');
+  await stallTasks(page);
+  await clickButton(page, 'Back up now');
+  await clickButton(page, 'Cancel');
+  await resumeTasks(page);
+  const canceledToast = page.getByText('The backup was canceled');
+  await canceledToast.waitFor();
+
+  await runBackup(page);
+  expect(await canceledToast.count()).toBe(0);
 });

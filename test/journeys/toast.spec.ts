@@ -2,7 +2,7 @@ import { markNoAccess, startJob, stopCard } from './steps/jobs';
 import { openSetting, setUpBusiness } from './steps/profile';
 import { getButton } from './steps/waiver';
 import { tapWithClockPaused } from './support/clock';
-import { expect, test } from './support/fixtures';
+import { expect, setStandIns, test } from './support/fixtures';
 
 const FRAME_MS = 16;
 const ENTRY_FRAME_COUNT = 40;
@@ -34,12 +34,23 @@ test('a toast takes no tap from the main button on any frame of its entry', asyn
   expect(hits).not.toContain(true);
 });
 
-test('a toast without a button lets taps through', async ({ page }) => {
-  await openSetting(page, 'Plan');
-  const message = page.getByText('Yearly plan started.');
-  await tapWithClockPaused(getButton(page, 'Buy Yearly for $59.99'), message);
-  await page.clock.runFor(ENTRY_FRAME_COUNT * FRAME_MS);
+test.describe('a toast over the list of plans', () => {
+  const getToast = page => page.getByText('The store declined the request.');
 
-  await expect(message).toBeInViewport({ ratio: 1 });
-  expect(await hitsToast(message)).toBe(false);
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(async ({ page }) => {
+    await openSetting(page, 'Plan');
+    await setStandIns(page, { store: 'refuses' });
+    await getButton(page, 'Buy Yearly for $59.99').click();
+  });
+
+  test('is dismissed by a tap', async ({ page }) => {
+    await getToast(page).click();
+    expect(await getToast(page).count()).toBe(0);
+  });
+
+  test('keeps a double tap from selecting the plan beneath it', async ({ page }) => {
+    await getToast(page).dblclick();
+    await expect(page.getByRole('radio', { name: /^Yearly/ })).toBeChecked();
+  });
 });

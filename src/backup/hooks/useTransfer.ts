@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { ask, toast, type Scroller } from '@/components';
+import { ask, hideToast, toast, type Scroller } from '@/components';
 import { useStack, useWorkspace } from '@/hooks';
 import { explainFailure } from '@/storage';
 import type { Step, Watcher } from '../helpers/progress.helper';
@@ -19,6 +19,8 @@ export const useTransfer = (task: 'backup' | 'restore') => {
   const run = async (work: (watcher: Watcher) => Promise<void>) => {
     if (running.current) return;
     const { signal } = (running.current = new AbortController());
+    // The outcome of the previous run must not be taken for this one's.
+    hideToast();
     setFailure(null);
     setStep({ label: 'Starting', fraction: 0 });
     try {

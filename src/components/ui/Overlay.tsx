@@ -2,8 +2,8 @@ import { useId, useLayoutEffect, type PropsWithChildren, type ReactNode } from '
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
+import { hideToast } from './Toasts';
 
 // Overlays are drawn in the app's own tree, not in system modals: iOS presents one of those at a
 // time, and a toast would be hidden behind it.
@@ -98,7 +98,7 @@ export const Overlay = ({ label, role, place, onDismiss, children }: Props) => {
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    Toast.hide();
+    hideToast();
     return () => setOverlay(id, null);
   }, [id]);
   useLayoutEffect(() => setOverlay(id, content));

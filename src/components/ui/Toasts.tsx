@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Button } from '../common/Button';
+import { blockSecondTap } from '../common/DoubleTapShield';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
@@ -31,16 +32,22 @@ export const toast = (kind: Content['kind'], message: string, action?: Content['
   });
 };
 
-const styles = StyleSheet.create({
-  clip: { overflow: 'hidden', pointerEvents: 'box-none' },
-  untouchable: { pointerEvents: 'none' },
-});
+export const hideToast = (): void => Toast.hide();
 
+const dismissOnTap = () => {
+  blockSecondTap();
+  hideToast();
+};
+
+/** It takes every touch on it, so that none reaches a control that it hides. */
 const ToastCard = ({ kind, message, action }: Content) => (
-  <View
+  <Pressable
     role={kind === 'success' ? 'status' : 'alert'}
-    // With a button, the card absorbs a near miss that would press the control beneath it.
-    style={!action && styles.untouchable}
+    // An accessible parent would hide the action's button from screen readers.
+    accessible={false}
+    tabIndex={-1}
+    // A near miss of Undo must not dismiss it.
+    onPress={action ? undefined : dismissOnTap}
     className="min-h-14 w-[92%] max-w-[480px] flex-row items-center gap-3 rounded-xl border border-white/25 bg-header px-3 py-2">
     <Icon name={KINDS[kind].icon} tone={KINDS[kind].tone} />
     <Text variant="label" tone="white" className="flex-1">
@@ -52,12 +59,12 @@ const ToastCard = ({ kind, message, action }: Content) => (
         variant="glass"
         size="sm"
         onPress={() => {
-          Toast.hide();
+          hideToast();
           action.onPress();
         }}
       />
     )}
-  </View>
+  </Pressable>
 );
 
 const config: ToastConfig = {
@@ -76,6 +83,8 @@ const useKeyboardHeight = () => {
   }, []);
   return height;
 };
+
+const styles = StyleSheet.create({ clip: { overflow: 'hidden', pointerEvents: 'box-none' } });
 
 /**
  * The toast slides in from below its parent. The parent ends above the footer and clips, so that
