@@ -83,12 +83,31 @@ test('"New job" offers the standard waiver when the templates are unreadable', a
   await expect(page.getByRole('textbox', { name: 'Customer name' })).toBeVisible();
 });
 
-test('a new template’s name survives a tablet rotation', async ({ page }) => {
-  await page.setViewportSize({ width: 820, height: 1180 });
-  await getButton(page, 'New template').click();
-  await fillField(page, 'Template name', 'Roofs');
+test.describe('rotating a tablet with a new template’s name typed', () => {
+  const getNameField = page => page.getByRole('textbox', { name: 'Template name' });
+  const rotateToLandscape = async page => {
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await page.getByText('No template open').waitFor();
+  };
 
-  await page.setViewportSize({ width: 1180, height: 820 });
-  await page.getByText('No template open').waitFor();
-  await expect(page.getByRole('textbox', { name: 'Template name' })).toHaveValue('Roofs');
+  test.use({ viewport: { width: 820, height: 1180 } });
+  test.beforeEach(async ({ page }) => {
+    await getButton(page, 'New template').click();
+    await getNameField(page).fill('Store');
+  });
+
+  test('lets the typing continue', async ({ page }) => {
+    await rotateToLandscape(page);
+    await expect(getNameField(page)).toBeFocused();
+    await page.keyboard.type('fronts');
+    await expect(getNameField(page)).toHaveValue('Storefronts');
+  });
+
+  test('keeps the discard question above the sheet', async ({ page }) => {
+    await getButton(page, 'Close').click();
+    await page.getByRole('alertdialog').waitFor();
+    await rotateToLandscape(page);
+    await getButton(page, 'Keep editing').click();
+    await expect(getNameField(page)).toHaveValue('Store');
+  });
 });

@@ -5,30 +5,40 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { create } from 'zustand';
 import { hideToast } from './Toasts';
 
+interface OpenOverlay {
+  role: Props['role'];
+  content: ReactNode;
+}
+
+/** By role. A question (`alertdialog`) stays above a sheet that remounts when a tablet rotates. */
+const Z_ORDER = { dialog: 0, alertdialog: 1 };
+
 // Overlays are drawn in the app's own tree, not in system modals: iOS presents one of those at a
 // time, and a toast would be hidden behind it.
-const useOverlays = create<ReadonlyMap<string, ReactNode>>(() => new Map());
+const useOverlays = create<ReadonlyMap<string, OpenOverlay>>(() => new Map());
 
-const setOverlay = (id: string, content: ReactNode) => {
+const setOverlay = (id: string, overlay: OpenOverlay | null) => {
   const overlays = new Map(useOverlays.getState());
-  if (content) overlays.set(id, content);
+  if (overlay) overlays.set(id, overlay);
   else overlays.delete(id);
   useOverlays.setState(overlays, true);
 };
 
 /** A native View ignores `aria-modal`, so each overlay below the top one is hidden explicitly. */
 const OpenOverlays = () =>
-  [...useOverlays()].map(([id, content], index, overlays) => (
-    <View
-      key={id}
-      collapsable={false}
-      aria-hidden={index < overlays.length - 1}
-      style={[StyleSheet.absoluteFill, styles.layer]}>
-      {content}
-    </View>
-  ));
+  [...useOverlays()]
+    .sort(([, a], [, b]) => Z_ORDER[a.role] - Z_ORDER[b.role])
+    .map(([id, { content }], index, overlays) => (
+      <View
+        key={id}
+        collapsable={false}
+        aria-hidden={index < overlays.length - 1}
+        style={[StyleSheet.absoluteFill, styles.layer]}>
+        {content}
+      </View>
+    ));
 
-/** Draws the open sheets and dialogs over its children, the latest on top. */
+/** Draws the open sheets and dialogs over its children. */
 export const OverlayHost = ({ children }: PropsWithChildren) => (
   <View className="flex-1 overflow-hidden">
     {/* If collapsable, each change of `aria-hidden` would detach and reattach the native stack. */}
@@ -101,6 +111,6 @@ export const Overlay = ({ label, role, place, onDismiss, children }: Props) => {
     hideToast();
     return () => setOverlay(id, null);
   }, [id]);
-  useLayoutEffect(() => setOverlay(id, content));
+  useLayoutEffect(() => setOverlay(id, { role, content }));
   return null;
 };

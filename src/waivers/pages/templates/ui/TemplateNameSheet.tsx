@@ -54,7 +54,7 @@ export const TemplateNameSheet = <Result,>(props: Props<Result>) => {
         placeholder="Storefronts"
         hint={hint}
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={name !== ''}
         enterKeyHint="done"
         onSubmitEditing={submit}
       />
