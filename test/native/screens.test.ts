@@ -1,11 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  AccessibilityInfo,
-  DeviceEventEmitter,
-  Platform,
-  processColor,
-  StyleSheet,
-} from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, processColor, StyleSheet } from 'react-native';
 import { toast } from '@/components';
 import palette from '@/constants/palette.json';
 import { PAGES, TAB_PAGES } from '@/navigation/pages';
@@ -141,20 +135,15 @@ test('a field error is announced to screen readers', async () => {
   );
 });
 
-// On iOS the toast moves with the native animation driver, which Jest does not run.
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
-
-testOnAndroid('a toast appears above the keyboard', async () => {
+test('a toast appears above the keyboard', async () => {
   const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
   renderApp({ root: install.root });
   await waitForContent('Dogwood residence');
   act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
   act(() => toast('error', 'Not saved'));
 
-  await waitForElement(() => {
-    const { transform } = StyleSheet.flatten(
-      screen.getByTestId('toastAnimatedContainer').props.style
-    );
-    expect(-transform[0].translateY).toBeGreaterThan(endCoordinates.height);
-  });
+  await waitForContent('Not saved');
+  const toastArea = screen.getByTestId('toast-area');
+  expect(toastArea).toHaveTextContent(/Not saved/);
+  expect(StyleSheet.flatten(toastArea.props.style).bottom).toBeGreaterThan(endCoordinates.height);
 });

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({ clip: { overflow: 'hidden', pointerEvents: 'b
 export const ToastHost = () => {
   const bottom = useKeyboardHeight() + useSafeAreaInsets().bottom + ABOVE_FOOTER;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.clip, { bottom }]}>
+    <View testID="toast-area" style={[StyleSheet.absoluteFill, styles.clip, { bottom }]}>
       <Toast
         type="app"
         config={config}
