@@ -17,5 +17,10 @@ export { discardSnapshot, startSigning } from './actions/start-signing.action';
 
 // The record
 export { ensureInkImages } from './actions/ensure-ink-images.action';
-export { readRecord, type CheckedInk, type CheckedRecord } from './actions/read-record.action';
+export {
+  isRecordUnaltered,
+  readRecord,
+  type CheckedInk,
+  type CheckedRecord,
+} from './actions/read-record.action';
 export { INK_PATHS } from './helpers/ink-files.helper';

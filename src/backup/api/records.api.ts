@@ -10,7 +10,7 @@ import {
   type Job,
   type Workspace,
 } from '@/storage';
-import { readRecord, templatesSpec } from '@/waivers';
+import { isRecordUnaltered, readRecord, templatesSpec } from '@/waivers';
 import type { Flaw, JobOutline, ListedFile, Manifest } from '../helpers/manifest.helper';
 import { inTurns } from '../helpers/progress.helper';
 import { outlineOf } from '../helpers/work.helper';
@@ -42,15 +42,7 @@ const recordedFiles = (job: Job): NamedFile[] => {
 };
 
 const isSealWhole = (workspace: Workspace, job: Job) =>
-  readRecord(workspace, job).then(
-    ({ seal, jobDiffersFromSeal, ink }) =>
-      seal?.intact &&
-      !jobDiffersFromSeal &&
-      [ink.customer, ink.contractor, ...Object.values(ink.initials)].every(
-        one => one?.intact ?? true
-      ),
-    () => false
-  );
+  readRecord(workspace, job).then(isRecordUnaltered, () => false);
 
 /**
  * Reads every document in a data folder, checks each seal, and holds the files that the documents

@@ -104,3 +104,11 @@ export const readRecord = async (workspace: Workspace, job: Job): Promise<Checke
     },
   };
 };
+
+/** Whether the seal, the job document and all present ink agree. It does not detect missing ink. */
+export const isRecordUnaltered = ({ seal, jobDiffersFromSeal, ink }: CheckedRecord): boolean =>
+  !!seal?.intact &&
+  !jobDiffersFromSeal &&
+  [ink.customer, ink.contractor, ...Object.values(ink.initials)].every(
+    checkedInk => checkedInk?.intact ?? true
+  );

@@ -6,7 +6,11 @@ import { useStack } from '@/hooks';
 import { Thumbnail } from '@/jobs/ui';
 import { useSettings } from '@/profile/ui';
 import type { Job } from '@/storage';
-import type { CheckedInk, CheckedRecord } from '../../../actions/read-record.action';
+import {
+  isRecordUnaltered,
+  type CheckedInk,
+  type CheckedRecord,
+} from '../../../actions/read-record.action';
 import { PhotoStrip } from '../../../components/PhotoStrip';
 import { SealFacts } from '../../../components/SealFacts';
 import { WordingList } from './WordingList';
@@ -17,14 +21,12 @@ const STATUS_ICONS = {
   altered: { name: 'shield-alert', tone: 'danger' },
 } as const;
 
-const isRecordIntact = ({ record, seal, jobDiffersFromSeal, ink }: CheckedRecord) =>
-  !jobDiffersFromSeal &&
+const hasAllInk = ({ record, ink }: CheckedRecord) =>
   [
-    seal,
     ...(record.waiver ? [ink.customer] : []),
     ...(record.business.signatureSha256 ? [ink.contractor] : []),
     ...Object.values(ink.initials),
-  ].every(part => part?.intact);
+  ].every(checkedInk => checkedInk !== null);
 
 const Signature = ({ of, name, ink }: { of: string; name: string; ink: CheckedInk | null }) =>
   ink && (
@@ -43,7 +45,7 @@ const Signature = ({ of, name, ink }: { of: string; name: string; ink: CheckedIn
 export const SealedRecord = ({ job, ...checked }: CheckedRecord & { job: Job }) => {
   const { record, seal, ink } = checked;
   const { waiver, absence } = record;
-  const isIntact = isRecordIntact(checked);
+  const isIntact = isRecordUnaltered(checked) && hasAllInk(checked);
   const lockStatus = waiver ? 'signed' : 'absent';
   const stack = useStack();
   const { dateOrder } = useSettings();
