@@ -12,7 +12,7 @@ export { Mark } from './common/Mark';
 export { Progress, ProgressBar } from './common/Progress';
 export { Row, ToggleMark, ToggleRow } from './common/Row';
 export { Section } from './common/Section';
-export { Text } from './common/Text';
+export { MAX_FONT_SCALE, Text } from './common/Text';
 export { Header } from './layout/Header';
 export { Page, Screen } from './layout/Screen';
 export { ScrollBody, type Scroller } from './layout/ScrollBody';

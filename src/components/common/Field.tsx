@@ -9,7 +9,7 @@ import { AccessibilityInfo, TextInput, View, type TextInputProps } from 'react-n
 import { usePalette } from '../theme/Theme';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export const FieldError = ({ message }: { message?: string }) => {
   // VoiceOver and TalkBack do not announce a view for its `alert` role.
@@ -59,7 +59,7 @@ export const Field = ({
         <TextInput
           aria-label={label ?? props.placeholder}
           placeholderTextColor={usePalette().muted}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           {...props}
           className={`min-w-0 flex-1 px-0 font-regular text-[1rem] text-ink web:outline-none ${props.multiline ? 'min-h-20 py-3' : 'min-h-12 py-0'}`}

@@ -1,6 +1,8 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 import { usePalette, type Tone } from '../theme/Theme';
 
+export const MAX_FONT_SCALE = 1.5;
+
 const VARIANTS = {
   display: 'font-bold text-display',
   heading: 'font-bold text-heading',
@@ -31,7 +33,7 @@ export const Text = ({
   ...props
 }: Props) => (
   <NativeText
-    maxFontSizeMultiplier={1.5}
+    maxFontSizeMultiplier={MAX_FONT_SCALE}
     // Unlike View, React Native's Text does not convert `aria-live`.
     accessibilityLiveRegion={liveRegion}
     className={`${VARIANTS[variant]} ${className}`}

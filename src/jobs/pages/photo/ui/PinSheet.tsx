@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { ask, Button, Field, Sheet, SideBySide } from '@/components';
+import { ask, Button, Field, MAX_FONT_SCALE, Sheet, SideBySide } from '@/components';
 import { useAction, useLayout, useWorkspace } from '@/hooks';
 import type { Photo } from '@/storage';
 import { editPin } from '../../../actions/edit-pin.action';
@@ -25,7 +25,7 @@ const NoteField = ({ draft }: { draft: NoteDraft }) => {
       placeholder="Where it is, and how big"
       multiline
       className="flex-1"
-      style={{ maxHeight: NOTE_MAX_HEIGHT * Math.min(fontScale, 1.5) }}
+      style={{ maxHeight: NOTE_MAX_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }}
       value={text}
       readOnly={hearing}
       error={error}
