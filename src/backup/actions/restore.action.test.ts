@@ -12,19 +12,13 @@ import {
   readAllJobs,
   restoreNewest,
 } from '../../../test/support/backup';
+import { editJobDocument } from '../../../test/support/job-document';
 import { addAfterPhoto, addPhoto, shootMissingStops } from '../../../test/support/photos';
 import { recordAbsent, signJob } from '../../../test/support/waivers';
 
 const walkedJob = async (app, customerName = 'Alder residence') => {
   app.services.clock.advance(60_000);
   return shootMissingStops(app, await addJob(app, { customerName }));
-};
-
-const editDocuments = async ({ workspace, services: { files } }, job, edit) => {
-  for (const { name } of await files.list(jobFile(workspace, job.id, ''))) {
-    const path = jobFile(workspace, job.id, name);
-    if (name.endsWith('.json')) await files.writeText(path, edit(await files.readText(path)));
-  }
 };
 
 test('restored onto a fresh install, a backup gives the same seals, hashes and settings', async () => {
@@ -150,8 +144,8 @@ test('a job that was already unreadable, or its seal broken, comes back as it wa
   const old = await setUpApp();
   const torn = await walkedJob(old, 'Corner Bakery');
   const forged = await signJob(old, (await walkedJob(old)).id);
-  await editDocuments(old, torn, text => text.slice(0, 100));
-  await editDocuments(old, forged, text => text.replaceAll('Sample Signer', 'Other Signer'));
+  await editJobDocument(old, torn, text => text.slice(0, 100));
+  await editJobDocument(old, forged, text => text.replaceAll('Sample Signer', 'Other Signer'));
   await makeBackup(old);
 
   const app = await restoreNewest(await newPhone(old));
@@ -167,7 +161,7 @@ test('a job that has become unreadable on this phone is mended by its backup', a
   const app = await setUpApp();
   const job = await walkedJob(app);
   await makeBackup(app);
-  await editDocuments(app, job, () => '');
+  await editJobDocument(app, job, () => '');
   expect((await openNewest(app)).losses.laterWork).toEqual([
     'A job that can’t be read here: any later work',
   ]);

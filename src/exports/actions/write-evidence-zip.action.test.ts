@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 import { addJob, PROFILE, relaunch } from '../../../test/support/app';
 import {
   computeSha256,
@@ -8,10 +8,10 @@ import {
   runChecksumCommand,
   setUpExportJob,
 } from '../../../test/support/exports';
+import { editJobDocument } from '../../../test/support/job-document';
 import { addAfterPhoto, addPhoto, onDisk } from '../../../test/support/photos';
 import { CONTRACTOR_SIGNATURE, recordAbsent, signJob } from '../../../test/support/waivers';
 import { buyPlan } from '@/billing/actions/plan.action';
-import { jobFile } from '@/jobs';
 import { saveProfile } from '@/profile';
 
 const setUpSignedJob = async (options = {}) => {
@@ -21,12 +21,8 @@ const setUpSignedJob = async (options = {}) => {
 };
 
 /** Replaces text in every generation of the job document, then relaunches the app. */
-const editJobDocument = async ({ app, job }, searchText, replacement) => {
-  for (const { name } of await app.services.files.list(jobFile(app.workspace, job.id, ''))) {
-    if (!/^job\.\d+\.json$/.test(name)) continue;
-    const path = onDisk(app, job, name);
-    writeFileSync(path, readFileSync(path, 'utf8').replaceAll(searchText, replacement));
-  }
+const editAndRelaunch = async ({ app, job }, searchText, replacement) => {
+  await editJobDocument(app, job, text => text.replaceAll(searchText, replacement));
   const relaunchedApp = await relaunch(app);
   // The billing stand-in does not persist across a relaunch.
   await buyPlan(relaunchedApp.workspace, 'lifetime');
@@ -156,7 +152,7 @@ describe.each([
 });
 
 test('an edited sealed text is marked altered and fails sha256sum -c', async () => {
-  const fixture = await editJobDocument(await setUpSignedJob(), 'Lower pane', 'Upper pane');
+  const fixture = await editAndRelaunch(await setUpSignedJob(), 'Lower pane', 'Upper pane');
   const zip = await exportZip(fixture);
   expect(zip.getManifestEntry('record.json').status).toBe('altered');
   expect(runChecksumCommand(zip.entries).stdout).toContain('record.json: FAILED');
@@ -166,7 +162,7 @@ describe('a job document edited outside its sealed text', () => {
   let zip;
   beforeAll(async () => {
     // Inside the sealed text the quotes are escaped, so only the job's own pin matches.
-    const fixture = await editJobDocument(await setUpSignedJob(), '"note":"Lower', '"note":"Upper');
+    const fixture = await editAndRelaunch(await setUpSignedJob(), '"note":"Lower', '"note":"Upper');
     zip = await exportZip(fixture);
   });
 

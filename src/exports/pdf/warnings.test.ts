@@ -1,5 +1,6 @@
-import { appendFileSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { appendFileSync, rmSync } from 'node:fs';
 import { addJob, relaunch, setUpApp } from '../../../test/support/app';
+import { editJobDocument } from '../../../test/support/job-document';
 import { addPin, exportPdf } from '../../../test/support/pdf-export';
 import { addPhoto, onDisk, shootMissingStops } from '../../../test/support/photos';
 import { SIGNATURE, signJob } from '../../../test/support/waivers';
@@ -17,11 +18,8 @@ const createSignedJob = async (frontOptions = {}) => {
 };
 
 /** Replaces `search` in every stored generation of the job document, then relaunches the app. */
-const editStoredJob = (app, job, search, replacement) => {
-  const fileNames = readdirSync(onDisk(app, job, '')).filter(name => name.endsWith('.json'));
-  for (const path of fileNames.map(name => onDisk(app, job, name))) {
-    writeFileSync(path, readFileSync(path, 'utf8').replaceAll(search, replacement));
-  }
+const editStoredJob = async (app, job, search, replacement) => {
+  await editJobDocument(app, job, text => text.replaceAll(search, replacement));
   return relaunch(app);
 };
 
